@@ -1,5 +1,5 @@
 import type { Position } from './geodesy';
-import { roundTo, roundWithin } from './rounding';
+import { roundWithin } from './rounding';
 
 export type Source = 'internal' | 'external';
 
