@@ -1,0 +1,32 @@
+import { Zip, ZipDeflate } from 'fflate';
+import type { FileSink, PickedFile } from '../../src/exchange/files';
+
+const BLOCK_BYTES = 64 * 1024;
+
+/** In place of the phone's native zip: a block at a time, so memory stays as flat as it does there. */
+export async function zipInto(sink: FileSink, sources: PickedFile[]): Promise<void> {
+  const packed: Uint8Array[] = [];
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    packed.push(bytes);
+  });
+  async function drain(): Promise<void> {
+    for (const bytes of packed.splice(0)) await sink.write(bytes);
+  }
+
+  try {
+    for (const source of sources) {
+      const entry = new ZipDeflate(source.name, { level: 1 });
+      zip.add(entry);
+      for (let offset = 0; offset < source.sizeBytes; offset += BLOCK_BYTES) {
+        entry.push(await source.read(offset, BLOCK_BYTES));
+        await drain();
+      }
+      entry.push(new Uint8Array(), true);
+    }
+    zip.end();
+    await drain();
+  } finally {
+    await sink.close();
+  }
+}
