@@ -1,0 +1,61 @@
+import type { TrackPoint } from '../../../journey/point';
+import { READING_RULES, type ReadingKind, type SensorReading } from '../../../journey/reading';
+import { roundTo } from '../../../journey/rounding';
+import type { Track } from '../../../journey/track';
+import { createIsoTime, degrees } from './notation';
+import { rowsOf, type Row } from './rows';
+
+const POINT_COLUMNS = ['lat', 'lon', 'alt_m', 'speed_ms', 'heading', 'accuracy_m', 'sats'];
+
+interface Sensor {
+  columns: string[];
+  cells: (reading: SensorReading) => string;
+}
+
+const oneValue = ({ value1 }: SensorReading): string => `,${value1}`;
+const twoValues = ({ value1, value2 }: SensorReading): string => `,${value1},${value2 ?? ''}`;
+const threeValues = ({ value1, value2, value3 }: SensorReading): string =>
+  `,${value1},${value2 ?? ''},${value3 ?? ''}`;
+
+function magnitudeAndAxes(reading: SensorReading): string {
+  const magnitude = Math.hypot(reading.value1, reading.value2 ?? 0, reading.value3 ?? 0);
+  return `,${roundTo(magnitude, READING_RULES.accel.steps)}${threeValues(reading)}`;
+}
+
+const SENSORS: Record<ReadingKind, Sensor> = {
+  hr: { columns: ['hr'], cells: oneValue },
+  bp: { columns: ['bp', 'bp_dia', 'bp_pulse'], cells: threeValues },
+  temp: { columns: ['temp'], cells: oneValue },
+  spo2: { columns: ['spo2', 'spo2_pulse'], cells: twoValues },
+  accel: { columns: ['accel', 'accel_x', 'accel_y', 'accel_z'], cells: magnitudeAndAxes },
+};
+
+function pointCells(point: TrackPoint): string {
+  const { lat, lon, altM, speedMs, headingDeg, accuracyM, satellites } = point;
+  return `,${degrees(lat)},${degrees(lon)},${altM ?? ''},${speedMs ?? ''},${headingDeg ?? ''},${accuracyM ?? ''},${satellites ?? ''}`;
+}
+
+const emptyCells = (columns: string[]): string => ','.repeat(columns.length);
+
+export async function* writeCsv({ journey, pages }: Track): AsyncGenerator<string> {
+  const isoTime = createIsoTime();
+  const noPoint = emptyCells(POINT_COLUMNS);
+  const sensors = journey.kinds.map((kind) => ({
+    kind,
+    ...SENSORS[kind],
+    noReading: emptyCells(SENSORS[kind].columns),
+  }));
+
+  function line(row: Row): string {
+    let text = isoTime(row.t) + (row.point ? pointCells(row.point) : noPoint);
+    for (let index = 0; index < sensors.length; index++) {
+      const { kind, cells, noReading } = sensors[index]!;
+      const reading = row[kind];
+      text += reading ? cells(reading) : noReading;
+    }
+    return text + '\n';
+  }
+
+  yield `${['time', ...POINT_COLUMNS, ...sensors.flatMap(({ columns }) => columns)].join()}\n`;
+  for await (const rows of rowsOf(pages())) yield rows.map(line).join('');
+}
