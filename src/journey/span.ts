@@ -12,11 +12,15 @@ export function within<Timed extends { t: number }>(items: Timed[], window: Span
   return items.filter(({ t }) => t >= window.from && t <= window.to);
 }
 
+export function overlapOf(a: Span, b: Span): Span {
+  return { from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) };
+}
+
 /** The parts of `spans` that lie inside the window. */
 export function clipSpans(spans: readonly Span[], window: Span): Span[] {
   return spans
     .filter(({ from, to }) => from < window.to && to > window.from)
-    .map(({ from, to }) => ({ from: Math.max(from, window.from), to: Math.min(to, window.to) }));
+    .map((span) => overlapOf(span, window));
 }
 
 /** The length of a window, less its pauses. */

@@ -1,7 +1,7 @@
 import type { Journey } from '../journey/journey';
 import type { Overview } from '../journey/overview';
 import type { Page } from '../journey/page';
-import { ALL_TIME, type Span } from '../journey/span';
+import { ALL_TIME, overlapOf, type Span } from '../journey/span';
 import type { Track } from '../journey/track';
 import { readPages } from './chunks/chunk-reader';
 import { decodeOverview } from './chunks/overview-codec';
@@ -10,13 +10,18 @@ import { readMarkers } from './markers';
 import type { Store } from './store';
 import { refreshSummary, summarisedJourney } from './summaries';
 
+export interface JourneyView {
+  journey: Journey;
+  overview: Overview;
+}
+
 type WithTrack = <T>(id: string, use: (track: Track) => Promise<T>) => Promise<T>;
 
 /** Figures that are missing or out of date are worked out first, so what it gives is always right. */
 export interface JourneyReader {
   /** The journey being recorded has no figures here: the recorder has them. */
   get: (id: string) => Promise<Journey | null>;
-  overview: (id: string) => Promise<{ journey: Journey; overview: Overview }>;
+  overview: (id: string) => Promise<JourneyView>;
   /** The samples of a stretch of time, within the trim. */
   pages: (id: string, window?: Span) => AsyncIterable<Page>;
   /**
@@ -92,9 +97,7 @@ export function createJourneyReader(store: Store): JourneyReader {
     },
     async *pages(id, window = ALL_TIME) {
       const { key, journey } = await requireEntry(database, id);
-      const shown = windowOf(journey);
-      const from = Math.max(window.from, shown.from);
-      yield* watchedPages(key, journey, { from, to: Math.min(window.to, shown.to) });
+      yield* watchedPages(key, journey, overlapOf(window, windowOf(journey)));
     },
     withTrack: lend(windowOf),
     withUntrimmedTrack: lend(() => ALL_TIME),

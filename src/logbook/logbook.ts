@@ -1,11 +1,13 @@
 import { createFeed, type Feed } from '../time/feed';
 import { createDrafts, type Drafts } from './drafts';
+import { createEdits, type Edits } from './edits';
 import { createExportFiles, type ExportFiles } from './export-files';
 import { createJourneyChanges, type JourneyChanges } from './journey-changes';
 import { createJourneyList, type JourneyList } from './journey-list';
 import { createJourneyReader, type JourneyReader } from './journey-reader';
 import { createMarkers, type Markers } from './markers';
 import { createRecordings, type Recordings } from './open-journey';
+import { createPeriodTotals, type PeriodTotals } from './period-totals';
 import { recover, tidyUp } from './recovery';
 import { loadDevices, type SavedDevices } from './saved-devices';
 import { createDatabase, isDamage } from './sql/database';
@@ -20,6 +22,8 @@ export interface Logbook {
   journeys: JourneyReader & JourneyList & JourneyChanges;
   recordings: Recordings;
   drafts: Drafts;
+  edits: Edits;
+  totalsBy: PeriodTotals;
   markers: Markers;
   exportFiles: ExportFiles;
   settings: StoredSettings;
@@ -44,11 +48,14 @@ async function assemble(connection: SqlConnection, surroundings: Surroundings): 
   const devices = await loadDevices(database);
   const interruptedId = await recover(store);
   const reader = createJourneyReader(store);
+  const drafts = createDrafts(store);
   const tidied = tidyUp(store, reader).catch(store.report);
   return {
     journeys: { ...reader, ...createJourneyList(database), ...createJourneyChanges(store) },
     recordings: createRecordings(store),
-    drafts: createDrafts(store),
+    drafts,
+    edits: createEdits(store, drafts),
+    totalsBy: createPeriodTotals(database),
     markers: createMarkers(store),
     exportFiles: createExportFiles(store),
     settings,

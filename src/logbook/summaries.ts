@@ -3,7 +3,7 @@ import { outlineOf } from '../journey/outline';
 import { lastTimeOf, type Page } from '../journey/page';
 import { withPlaces } from '../journey/place-namer';
 import { LONGEST_STEP_MS } from '../journey/segments';
-import { END_OF_TIME, fractionOf } from '../journey/span';
+import { END_OF_TIME, fractionOf, type Span } from '../journey/span';
 import { journeyOf, summarise, type Summary } from '../journey/summary';
 import { unwatched, type Progress } from '../time/progress';
 import { readChunkAt, readPages } from './chunks/chunk-reader';
@@ -37,6 +37,18 @@ export async function endOf(
   }
 }
 
+/** The same pages, with a report after each of how far through the span they have come. */
+export async function* reporting(
+  pages: AsyncIterable<Page>,
+  span: Span,
+  progress: Progress,
+): AsyncGenerator<Page> {
+  for await (const page of pages) {
+    yield page;
+    progress(fractionOf(span, lastTimeOf(page)));
+  }
+}
+
 /** One pass over a track's stored samples, as the given header shows them. */
 export async function summariseTrack(
   { database, places }: Store,
@@ -46,13 +58,8 @@ export async function summariseTrack(
 ): Promise<Summarised> {
   const header = { ...given, endedAt: await endOf(database, key, given) };
   let damagedChunks = 0;
-  async function* pages(): AsyncGenerator<Page> {
-    for await (const page of readPages(database, key, windowOf(header), () => damagedChunks++)) {
-      yield page;
-      progress(fractionOf(spanOf(header), lastTimeOf(page)));
-    }
-  }
-  const summary = await summarise(header, pages());
+  const pages = readPages(database, key, windowOf(header), () => damagedChunks++);
+  const summary = await summarise(header, reporting(pages, spanOf(header), progress));
   return {
     ...summary,
     key,

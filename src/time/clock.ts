@@ -13,7 +13,9 @@ export interface TimeSource {
 }
 
 export interface Clock extends Omit<TimeSource, 'monotonicMs'> {
-  /** The wall clock plus every step back since launch: for ages and deadlines. */
+  /** The sum of the wall clock's steps back since launch. */
+  steppedBackMs: () => number;
+  /** The wall clock with those steps undone: for ages and deadlines. */
   steadyNow: () => number;
   /** Keeps to its beat, and does not catch up on beats that were missed. */
   every: (periodMs: number, run: () => void) => Cancel;
@@ -79,5 +81,16 @@ export function createClock(source: TimeSource): Clock {
     if (due.length > 0) due.sort((a, b) => a.at - b.at).forEach(fire);
   }
 
-  return { now: source.now, utcOffsetMin: source.utcOffsetMin, steadyNow, after, every, tick };
+  return {
+    now: source.now,
+    utcOffsetMin: source.utcOffsetMin,
+    steppedBackMs() {
+      steadyNow();
+      return steppedBackMs;
+    },
+    steadyNow,
+    after,
+    every,
+    tick,
+  };
 }

@@ -14,3 +14,15 @@ export const unwatched: Progress = () => undefined;
 export function stepOf(progress: Progress, index: number, count: number): Progress {
   return (fraction) => progress((index + fraction) / count);
 }
+
+/** Does the work for each item, one after another, each as an equal step of the whole. */
+export async function inSteps<Item, Result>(
+  items: readonly Item[],
+  progress: Progress,
+  work: (item: Item, progress: Progress) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items)
+    results.push(await work(item, stepOf(progress, results.length, items.length)));
+  return results;
+}

@@ -1,0 +1,34 @@
+import type { Mode } from '../journey/journey';
+import type { Database } from './sql/database';
+
+export const PERIODS = ['week', 'month', 'year'] as const;
+export type Period = (typeof PERIODS)[number];
+
+export interface PeriodTotal {
+  /** The period's first day, as YYYY-MM-DD. A journey counts on the local day that it started. */
+  firstDay: string;
+  mode: Mode;
+  count: number;
+  distanceM: number;
+  durationS: number;
+}
+
+/** A row for each period and mode that has a journey, oldest first. */
+export type PeriodTotals = (period: Period) => Promise<PeriodTotal[]>;
+
+/** SQLite's date modifiers. Weeks start on Monday. */
+const TO_FIRST_DAY: Record<Period, string> = {
+  week: "'-6 days', 'weekday 1'",
+  month: "'start of month'",
+  year: "'start of year'",
+};
+
+export function createPeriodTotals(database: Database): PeriodTotals {
+  return (period) =>
+    database.read<PeriodTotal>(
+      `SELECT date(local_start_s, 'unixepoch', ${TO_FIRST_DAY[period]}) AS firstDay, mode,
+         count(*) AS count, total(distance_m) AS distanceM, total(duration_s) AS durationS
+       FROM journey WHERE key NOT IN (SELECT key FROM journey WHERE state = 'recording')
+       GROUP BY firstDay, mode ORDER BY firstDay`,
+    );
+}
