@@ -29,20 +29,23 @@ function waypointsFor(mode: Mode, seed: number): Waypoint[] {
   });
 }
 
-/** A quadratic B-spline through a trail that is walked there and back for ever. */
+/** The trail is travelled there and back for ever. */
+function placeAt(trail: Waypoint[], second: number): Waypoint {
+  const last = trail.length - 1;
+  return trail[last - Math.abs(last - (Math.abs(second) % (2 * last)))]!;
+}
+
+/** A quadratic B-spline along the trail, so that the velocity has no steps. */
 function follow(
   trail: Waypoint[],
   field: keyof Waypoint,
   seconds: number,
 ): { value: number; perSecond: number } {
-  const last = trail.length - 1;
-  const knot = (second: number): number =>
-    trail[last - Math.abs(last - (Math.abs(second) % (2 * last)))]![field];
   const second = Math.round(seconds);
   const part = seconds - second + 0.5;
-  const middle = knot(second);
-  const stepIn = middle - knot(second - 1);
-  const change = knot(second + 1) - middle - stepIn;
+  const middle = placeAt(trail, second)[field];
+  const stepIn = middle - placeAt(trail, second - 1)[field];
+  const change = placeAt(trail, second + 1)[field] - middle - stepIn;
   return {
     value: middle + stepIn * (part - 0.5) + (change * part * part) / 2,
     perSecond: stepIn + change * part,
