@@ -1,5 +1,5 @@
 import { destination, type Position } from '../../src/journey/geodesy';
-import { toTrackPoint, type Fix } from '../../src/journey/point';
+import { toTrackPoint, type Fix, type TrackPoint } from '../../src/journey/point';
 import { toReading, type ReadingKind } from '../../src/journey/reading';
 
 export const T0 = Date.UTC(2027, 0, 8, 9);
@@ -47,4 +47,10 @@ export function reading(kind: ReadingKind, seconds: number, ...values: (number |
     { kind, value1: value1!, value2, value3, deviceId: `${kind}-sensor` },
     at(seconds),
   )!;
+}
+
+/** The same points, with one of them 500 m aside and claiming 90 m/s. */
+export function withStray(points: TrackPoint[], index: number) {
+  const honest = points[index]!;
+  return points.with(index, point({ ...honest, ...destination(honest, 90, 500), speedMs: 90 }));
 }

@@ -1,0 +1,49 @@
+import type { Files } from '../../src/exchange/files';
+import type { DatabaseFile, SqlValue } from '../../src/logbook/sql/database-file';
+import { createLive, type WritableLive } from '../../src/time/live';
+
+const FREE_BYTES = { roomy: 20e9, low: 30e6, full: 0 };
+
+export interface Storage {
+  database: DatabaseFile;
+  files: Files;
+}
+
+export interface SimulatedDisk extends Storage {
+  space: WritableLive<keyof typeof FREE_BYTES>;
+}
+
+/** Real storage on a disk that can be filled: whatever needs new space then fails. */
+export function createSimulatedDisk({ database, files }: Storage): SimulatedDisk {
+  const space = createLive<keyof typeof FREE_BYTES>('roomy');
+  const unlessFull = <T>(grows: boolean, write: () => Promise<T>): Promise<T> =>
+    grows && space.get() === 'full'
+      ? Promise.reject(new Error('database or disk is full'))
+      : write();
+  const inserts = (sql: string): boolean => sql.startsWith('INSERT');
+
+  return {
+    space,
+    database: {
+      ...database,
+      async open() {
+        const connection = await database.open();
+        return {
+          ...connection,
+          run: (sql, params) => unlessFull(inserts(sql), () => connection.run(sql, params)),
+          all: <Row>(sql: string, params: SqlValue[]) =>
+            unlessFull(inserts(sql), () => connection.all<Row>(sql, params)),
+        };
+      },
+    },
+    files: {
+      ...files,
+      freeBytes: () => Promise.resolve(FREE_BYTES[space.get()]),
+      zip: (paths, target) => unlessFull(true, () => files.zip(paths, target)),
+      async create(path) {
+        const sink = await files.create(path);
+        return { ...sink, write: (bytes) => unlessFull(true, () => sink.write(bytes)) };
+      },
+    },
+  };
+}
