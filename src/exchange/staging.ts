@@ -13,6 +13,14 @@ export class WriteFailure extends Error {
   }
 }
 
+export class ShareFailure extends Error {
+  override name = 'ShareFailure';
+
+  constructor() {
+    super('The share sheet could not be opened. Try again.');
+  }
+}
+
 export type TextStream = AsyncIterable<string> | Iterable<string>;
 
 /** A folder to work in. Names are plain ASCII without spaces, and may lead through subfolders. */
@@ -49,12 +57,16 @@ interface Surroundings {
 }
 
 /** The system's own error is dropped, as it names the file and so the journey. */
-async function writing<T>(step: () => Promise<T>): Promise<T> {
+export async function writing<T>(step: () => Promise<T>): Promise<T> {
   try {
     return await step();
   } catch {
     throw new WriteFailure();
   }
+}
+
+export function shareFile(files: Files, path: string, mimeType: string): Promise<void> {
+  return files.share(path, mimeType).catch(() => Promise.reject(new ShareFailure()));
 }
 
 async function writeText(files: Files, path: string, text: TextStream): Promise<string> {
@@ -114,7 +126,7 @@ export function createStaging({ files, newId, report }: Surroundings): Staging {
       const path = await using(async (stage) =>
         stage.keep(await make(stage), `${WORK_FOLDER}/shared-${newId()}`, name),
       );
-      await files.share(path, mimeType);
+      await shareFile(files, path, mimeType);
     },
     async sweep() {
       for (const name of await files.list(WORK_FOLDER)) {

@@ -2,7 +2,7 @@ import type { TrackPoint } from '../../../journey/point';
 import { READING_RULES, type ReadingKind, type SensorReading } from '../../../journey/reading';
 import { roundTo } from '../../../journey/rounding';
 import type { Track } from '../../../journey/track';
-import { createIsoTime, degrees } from './notation';
+import { createIsoTime, decimal, degrees } from './notation';
 import { rowsOf, type Row } from './rows';
 
 const POINT_COLUMNS = ['lat', 'lon', 'alt_m', 'speed_ms', 'heading', 'accuracy_m', 'sats'];
@@ -12,14 +12,15 @@ interface Sensor {
   cells: (reading: SensorReading) => string;
 }
 
-const oneValue = ({ value1 }: SensorReading): string => `,${value1}`;
-const twoValues = ({ value1, value2 }: SensorReading): string => `,${value1},${value2 ?? ''}`;
+const oneValue = ({ value1 }: SensorReading): string => `,${decimal(value1)}`;
+const twoValues = ({ value1, value2 }: SensorReading): string =>
+  `,${decimal(value1)},${decimal(value2)}`;
 const threeValues = ({ value1, value2, value3 }: SensorReading): string =>
-  `,${value1},${value2 ?? ''},${value3 ?? ''}`;
+  `,${decimal(value1)},${decimal(value2)},${decimal(value3)}`;
 
 function magnitudeAndAxes(reading: SensorReading): string {
   const magnitude = Math.hypot(reading.value1, reading.value2 ?? 0, reading.value3 ?? 0);
-  return `,${roundTo(magnitude, READING_RULES.accel.steps)}${threeValues(reading)}`;
+  return `,${decimal(roundTo(magnitude, READING_RULES.accel.steps))}${threeValues(reading)}`;
 }
 
 const SENSORS: Record<ReadingKind, Sensor> = {
@@ -32,7 +33,7 @@ const SENSORS: Record<ReadingKind, Sensor> = {
 
 function pointCells(point: TrackPoint): string {
   const { lat, lon, altM, speedMs, headingDeg, accuracyM, satellites } = point;
-  return `,${degrees(lat)},${degrees(lon)},${altM ?? ''},${speedMs ?? ''},${headingDeg ?? ''},${accuracyM ?? ''},${satellites ?? ''}`;
+  return `,${degrees(lat)},${degrees(lon)},${decimal(altM)},${decimal(speedMs)},${decimal(headingDeg)},${decimal(accuracyM)},${satellites ?? ''}`;
 }
 
 const emptyCells = (columns: string[]): string => ','.repeat(columns.length);

@@ -1,9 +1,36 @@
-/** Smaller numbers print with an exponent. Only coordinates are kept finely enough to be one. */
-const LEAST_PLAIN = 1e-6;
+import { POINT_STEPS } from '../../../journey/point';
 
-/** A latitude or longitude as a plain decimal. */
+// Turning fractions into text is most of an export's time on Hermes, so digits are looked up.
+
+const table = (length: number, text: (index: number) => string): string[] =>
+  Array.from({ length }, (_, index) => text(index));
+
+const THREE_DIGITS = table(1000, (index) => String(index).padStart(3, '0'));
+const THOUSANDTHS = table(1000, (index) => String(index / 1000).slice(1));
+const TENTHS_OF_A_DEGREE = table(1801, (index) => (index / 10).toFixed(1));
+const SECONDS = table(60, (index) => `${String(index).padStart(2, '0')}.`);
+
+const STEPS_PER_DEGREE = POINT_STEPS.degree;
+
+/** A latitude or longitude with seven decimals. */
 export function degrees(value: number): string {
-  return value >= LEAST_PLAIN || value <= -LEAST_PLAIN ? '' + value : value.toFixed(7);
+  if (value < 0) return '-' + degrees(-value);
+  const steps = (value * STEPS_PER_DEGREE + 0.5) | 0;
+  const thousands = (steps / 1000) | 0;
+  const tenths = (thousands / 1000) | 0;
+  return (
+    TENTHS_OF_A_DEGREE[tenths]! +
+    THREE_DIGITS[thousands - tenths * 1000]! +
+    THREE_DIGITS[steps - thousands * 1000]!
+  );
+}
+
+/** Any other stored value, none of which has over three decimals. An unknown one is empty. */
+export function decimal(value: number | null): string {
+  if (value === null) return '';
+  if (value < 0) return '-' + decimal(-value);
+  const whole = value | 0;
+  return whole + THOUSANDTHS[((value - whole) * 1000 + 0.5) | 0]!;
 }
 
 /** Gives what `toISOString` gives, several times as fast for times that follow each other. */
@@ -15,8 +42,8 @@ export function createIsoTime(): (t: number) => string {
       minuteT = Math.floor(t / 60_000) * 60_000;
       minute = new Date(minuteT).toISOString().slice(0, -'00.000Z'.length);
     }
-    // The leading 1 keeps the zeros of the five digits behind it.
-    const digits = '' + (100_000 + t - minuteT);
-    return minute + digits.slice(1, 3) + '.' + digits.slice(3) + 'Z';
+    const ms = (t - minuteT) | 0;
+    const second = (ms / 1000) | 0;
+    return minute + SECONDS[second]! + THREE_DIGITS[ms - second * 1000]! + 'Z';
   };
 }

@@ -1,0 +1,117 @@
+import type { ExportFile, ExportFormat } from '../../journey/export-file';
+import type { Journey } from '../../journey/journey';
+import type { Logbook } from '../../logbook/logbook';
+import type { Clock } from '../../time/clock';
+import { stepOf, unwatched, type Progress } from '../../time/progress';
+import type { Files } from '../files';
+import { createStaging, writing, type Stage } from '../staging';
+import { ExportRefusal } from './export-refusal';
+import { asciiFileStem, createUniqueNames, fileStem, isoDay } from './file-name';
+import { FORMATS } from './formats/formats';
+import { writeMileageLog, type MileageQuery } from './mileage-log';
+import { createShelf } from './shelf';
+import { stageTrack, type ExportOptions } from './stage-track';
+
+/**
+ * Work that fails leaves nothing behind. It rejects with Cancelled, or with a WriteFailure,
+ * ShareFailure, ExportRefusal or Refusal, whose messages are for the user. Anything else is a fault.
+ */
+export interface Exporter {
+  /** Makes a file and lists it under the journey. */
+  exportJourney: (id: string, options: ExportOptions, progress?: Progress) => Promise<ExportFile>;
+  share: (file: ExportFile) => Promise<void>;
+  remove: (file: ExportFile) => Promise<void>;
+  /** Shares one zip. `leftOut` counts the journeys of which hiding the ends left nothing. */
+  shareSeveral: (
+    ids: string[],
+    options: ExportOptions,
+    progress?: Progress,
+  ) => Promise<{ leftOut: number }>;
+  shareMileageLog: (query: MileageQuery) => Promise<void>;
+  /** Tidies up after a kill. Await it at launch, before any file is made. It never rejects. */
+  sweep: () => Promise<void>;
+}
+
+interface Surroundings {
+  logbook: Logbook;
+  files: Files;
+  clock: Pick<Clock, 'now' | 'utcOffsetMin'>;
+  newId: () => string;
+  onExported: (format: ExportFormat) => void;
+  report: (error: unknown) => void;
+}
+
+export function createExporter(surroundings: Surroundings): Exporter {
+  const { logbook, files, clock, newId, onExported, report } = surroundings;
+  const { journeys, settings } = logbook;
+  const staging = createStaging({ files, newId, report });
+  const shelf = createShelf({ rows: logbook.exportFiles, files, clock, newId });
+  const today = (): string => isoDay(clock.now(), clock.utcOffsetMin(clock.now()));
+
+  /** Stored at every use: after a failed write, a setting is in force without being kept. */
+  async function secret(): Promise<string> {
+    const privacySecret = settings.get().privacySecret ?? newId();
+    await writing(() => settings.update({ privacySecret }));
+    return privacySecret;
+  }
+
+  async function stageSeveral(
+    stage: Stage,
+    ids: string[],
+    options: ExportOptions,
+    overall: Progress,
+  ): Promise<string[]> {
+    const uniqueName = createUniqueNames([]);
+    const nameFor = (journey: Journey): string =>
+      uniqueName(asciiFileStem(journey), options.format);
+    const paths: string[] = [];
+    for (const [index, id] of ids.entries()) {
+      const job = { stage, options, secret, nameFor, progress: stepOf(overall, index, ids.length) };
+      try {
+        paths.push((await journeys.withTrack(id, (track) => stageTrack(track, job))).path);
+      } catch (error) {
+        if (!(error instanceof ExportRefusal && error.reason === 'nothing-left')) throw error;
+      }
+    }
+    if (paths.length === 0)
+      throw new ExportRefusal(ids.length > 0 ? 'nothing-left' : 'no-journeys');
+    return paths;
+  }
+
+  return {
+    // The row is added while the journey is still lent, so a delete that waits makes it an orphan.
+    exportJourney: (id, options, progress = unwatched) =>
+      journeys.withTrack(id, (track) =>
+        staging.using(async (stage) => {
+          const { format } = options;
+          const job = { stage, options, secret, nameFor: () => `journey.${format}`, progress };
+          const { path, journey, privacy } = await stageTrack(track, job);
+          const description = { journeyId: id, format, ...privacy };
+          const file = await shelf.put(stage, path, fileStem(journey), description);
+          onExported(format);
+          return file;
+        }),
+      ),
+    share: shelf.share,
+    remove: shelf.remove,
+    async shareSeveral(ids, options, progress = unwatched) {
+      let paths: string[] = [];
+      await staging.shareOnce(`journeys-${today()}.zip`, 'application/zip', async (stage) => {
+        paths = await stageSeveral(stage, ids, options, progress);
+        const archive = await stage.zip('journeys.zip', paths);
+        progress(1);
+        onExported(options.format);
+        return archive;
+      });
+      return { leftOut: ids.length - paths.length };
+    },
+    shareMileageLog: (query) =>
+      staging.shareOnce(`mileage-${today()}.csv`, FORMATS.csv.mimeType, (stage) =>
+        stage.write('mileage.csv', writeMileageLog(journeys, query)),
+      ),
+    async sweep() {
+      await staging.sweep().catch(report);
+      await shelf.reconcile().catch(report);
+    },
+  };
+}

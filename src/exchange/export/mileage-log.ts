@@ -1,0 +1,88 @@
+import Papa from 'papaparse';
+import { spanOf, type Journey, type Mode } from '../../journey/journey';
+import { localDate } from '../../journey/name';
+import { roundTo } from '../../journey/rounding';
+import { ALL_TIME, type Span } from '../../journey/span';
+import type { ListedJourney } from '../../logbook/journey-list';
+import type { Logbook } from '../../logbook/logbook';
+import { ExportRefusal } from './export-refusal';
+
+const JOURNEYS_PER_QUERY = 200;
+/** Without it, Excel reads UTF-8 as the computer's own code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
+const NUMBER_OR_DATE = /^[\s.]*\d[\d\s.,:/%eE+-]*$/;
+
+export interface MileageQuery {
+  /** For example `{ symbol: 'km', metres: 1000 }`. */
+  unit: { symbol: string; metres: number };
+  mode?: Mode | null;
+  /** Takes the journeys that started in it. */
+  span?: Span;
+}
+
+/** A leading apostrophe keeps a spreadsheet from running a name or making a number of it. */
+function asText(text: string | null): string | null {
+  return text !== null && (FORMULA.test(text) || NUMBER_OR_DATE.test(text)) ? `'${text}` : text;
+}
+
+function headerOf({ symbol }: MileageQuery['unit']): string[] {
+  const times = ['date', 'start', 'end_date', 'end'];
+  return [
+    ...times,
+    'name',
+    'mode',
+    'from',
+    'to',
+    `distance_${symbol}`,
+    'duration_min',
+    'moving_min',
+  ];
+}
+
+function rowOf(journey: Journey, unit: MileageQuery['unit']): unknown[] {
+  const dateAndTime = (t: number): string[] =>
+    localDate(t, journey.utcOffsetMin).toISOString().slice(0, -':00.000Z'.length).split('T');
+  const { from, to } = spanOf(journey);
+  return [
+    ...dateAndTime(from),
+    ...dateAndTime(to),
+    ...[journey.name, journey.mode, journey.startPlace, journey.endPlace].map(asText),
+    roundTo(journey.distanceM / unit.metres, 100),
+    roundTo(journey.durationS / 60, 10),
+    roundTo(journey.movingS / 60, 10),
+  ];
+}
+
+async function* endedJourneys(
+  journeys: Logbook['journeys'],
+  { mode, span = ALL_TIME }: MileageQuery,
+): AsyncGenerator<Journey> {
+  let after: ListedJourney | undefined;
+  do {
+    const page = await journeys.list({ limit: JOURNEYS_PER_QUERY, mode, after });
+    for (const { journey, summarised } of page) {
+      if (journey.startedAt < span.from) return;
+      if (journey.startedAt > span.to || journey.state === 'recording') continue;
+      const withFigures = summarised ? journey : await journeys.get(journey.id);
+      if (withFigures) yield withFigures;
+    }
+    after = page[JOURNEYS_PER_QUERY - 1];
+  } while (after);
+}
+
+const line = (cells: unknown[]): string => `${Papa.unparse([cells])}\r\n`;
+
+/** A row for each journey, newest first. */
+export async function* writeMileageLog(
+  journeys: Logbook['journeys'],
+  query: MileageQuery,
+): AsyncGenerator<string> {
+  let isEmpty = true;
+  yield BYTE_ORDER_MARK + line(headerOf(query.unit));
+  for await (const journey of endedJourneys(journeys, query)) {
+    isEmpty = false;
+    yield line(rowOf(journey, query.unit));
+  }
+  if (isEmpty) throw new ExportRefusal('no-journeys');
+}
