@@ -3,6 +3,8 @@ import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID || 'app.triprecording';
 const ACCENT = '#0A48B3';
+/** Black by day too: it is drawn before the app can know that the user chose the night theme. */
+const LAUNCH_GROUND = '#000000';
 const NOTIFICATION_ICON = './assets/icons/notification.png';
 
 const WHY_LOCATION =
@@ -46,6 +48,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  backgroundColor: LAUNCH_GROUND,
   icon: './assets/icons/icon.png',
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
   ios: {
@@ -94,8 +97,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: NOTIFICATION_ICON, color: ACCENT }],
     [
       'expo-splash-screen',
-      // Black by day too: the system draws it before the app can know that Night was chosen.
-      { image: './assets/icons/splash.png', imageWidth: 160, backgroundColor: '#000000' },
+      { image: './assets/icons/splash.png', imageWidth: 160, backgroundColor: LAUNCH_GROUND },
     ],
     '@maplibre/maplibre-react-native',
     // This plugin only uploads symbols and source maps, and fails a build that has no key.
