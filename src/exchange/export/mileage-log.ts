@@ -3,6 +3,7 @@ import { spanOf, type Journey, type Mode } from '../../journey/journey';
 import { localDate } from '../../journey/name';
 import { roundTo } from '../../journey/rounding';
 import { ALL_TIME, type Span } from '../../journey/span';
+import type { Unit } from '../../journey/units';
 import type { ListedJourney } from '../../logbook/journey-list';
 import type { Logbook } from '../../logbook/logbook';
 import { ExportRefusal } from './export-refusal';
@@ -14,8 +15,8 @@ const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
 const NUMBER_OR_DATE = /^[\s.]*\d[\d\s.,:/%eE+-]*$/;
 
 export interface MileageQuery {
-  /** For example `{ symbol: 'km', metres: 1000 }`. */
-  unit: { symbol: string; metres: number };
+  /** Of distance. */
+  unit: Unit;
   mode?: Mode | null;
   /** Takes the journeys that started in it. */
   span?: Span;
@@ -26,7 +27,7 @@ function asText(text: string | null): string | null {
   return text !== null && (FORMULA.test(text) || NUMBER_OR_DATE.test(text)) ? `'${text}` : text;
 }
 
-function headerOf({ symbol }: MileageQuery['unit']): string[] {
+function headerOf({ symbol }: Unit): string[] {
   const times = ['date', 'start', 'end_date', 'end'];
   return [
     ...times,
@@ -40,7 +41,7 @@ function headerOf({ symbol }: MileageQuery['unit']): string[] {
   ];
 }
 
-function rowOf(journey: Journey, unit: MileageQuery['unit']): unknown[] {
+function rowOf(journey: Journey, unit: Unit): unknown[] {
   const dateAndTime = (t: number): string[] =>
     localDate(t, journey.utcOffsetMin).toISOString().slice(0, -':00.000Z'.length).split('T');
   const { from, to } = spanOf(journey);
@@ -48,7 +49,7 @@ function rowOf(journey: Journey, unit: MileageQuery['unit']): unknown[] {
     ...dateAndTime(from),
     ...dateAndTime(to),
     ...[journey.name, journey.mode, journey.startPlace, journey.endPlace].map(asText),
-    roundTo(journey.distanceM / unit.metres, 100),
+    roundTo(unit.convert(journey.distanceM), 100),
     roundTo(journey.durationS / 60, 10),
     roundTo(journey.movingS / 60, 10),
   ];

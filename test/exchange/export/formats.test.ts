@@ -184,3 +184,15 @@ test('a name stays text inside the file', async () => {
   );
   expect(JSON.parse(json).journey.name).toBe(givenName);
 });
+
+test('a trimmed journey gives nothing of what the trim hides', async () => {
+  const { csv, json } = await exported({
+    points: leg({ seconds: 100, speedMs: 3 }),
+    startedAt: at(20),
+    endedAt: at(60),
+    untrimmed: { from: at(0), to: at(100) },
+    pauses: [{ from: at(5), to: at(6) }],
+  });
+  expect(csvRows(csv)).toHaveLength(41);
+  expect(JSON.parse(json).journey).toMatchObject({ pointCount: 41, untrimmed: null, pauses: [] });
+});

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { UNITS } from '../../../src/journey/units';
 import { at, leg } from '../../support/samples';
 import { csvRows, exportRig } from './export-rig';
 
-const unit = { symbol: 'mi', metres: 1609.344 };
+const unit = UNITS.imperial.distance;
 
 async function logOf(journeys, query = {}) {
   const { add, exporter, files } = await exportRig();
