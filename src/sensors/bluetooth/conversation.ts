@@ -22,6 +22,7 @@ interface Listener {
   onRecord: (record: HealthRecord) => void;
   /** Comes before the sink hears anything. */
   onRecognised: (recognition: Recognition) => void;
+  onStreamPacket: () => void;
   onFailed: () => void;
 }
 
@@ -61,10 +62,11 @@ function followStream(stream: Characteristic, listener: Listener, port?: Charact
   }
 
   if (listener.isKnownReceiver) adopt(nmea);
-  stream.subscribe(
-    (packet) => (decoder ? decoder.push(packet) : listen(packet)),
-    listener.onFailed,
-  );
+  stream.subscribe((packet) => {
+    listener.onStreamPacket();
+    if (decoder) decoder.push(packet);
+    else listen(packet);
+  }, listener.onFailed);
 }
 
 function followSerial(find: Find, listener: Listener): boolean {

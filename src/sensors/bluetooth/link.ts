@@ -11,6 +11,8 @@ import type { Identity } from './protocol';
 import type { Characteristic, Radio, Uuid } from './radio';
 import { BLANK_READOUT, createReadout, type Readout, type SampleListener } from './readout';
 
+const SILENCE_CHECK_MS = 1000;
+
 /**
  * `listening`: connected, and finding out what it is. `waiting`: out of reach, and will rejoin by
  * itself. `failed` and `unrecognised` stay until the user tries again.
@@ -51,8 +53,15 @@ export function createLink(id: string, radio: Radio, clock: Clock, owner: LinkOw
   const { readout, sink } = createReadout(id, clock, owner);
   const records = createRecordSieve(clock, sink.value);
   let recognition: Recognition | null = null;
+  let silent = true;
 
   const flush = (): void => recognition?.flush?.();
+
+  /** Else the last fix before a silence would come out when that ends, and pass for a new one. */
+  function flushIfSilent(): void {
+    if (silent) flush();
+    silent = true;
+  }
 
   function converse(offered: Characteristic[], tell: (event: ConnectionEvent) => void): void {
     const cuffStatus = createLive<CuffStatus | null>(null);
@@ -63,6 +72,7 @@ export function createLink(id: string, radio: Radio, clock: Clock, owner: LinkOw
       isKnownReceiver: owner.isKnownReceiver(),
       sink: { ...sink, cuff: cuffStatus.set },
       onRecord: records.add,
+      onStreamPacket: () => void (silent = false),
       onFailed: () => tell('lost'),
       onRecognised(recognised) {
         const { identity, cuffSwitch } = (recognition = recognised);
@@ -89,7 +99,7 @@ export function createLink(id: string, radio: Radio, clock: Clock, owner: LinkOw
       onLost: () => tell('lost'),
     });
     // In this order, a cuff can still be told to stop.
-    return cancelAll([part, disconnect]);
+    return cancelAll([part, disconnect, clock.every(SILENCE_CHECK_MS, flushIfSilent)]);
   }
 
   const actor = createActor(linkMachine, {

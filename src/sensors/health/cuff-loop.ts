@@ -53,6 +53,7 @@ export function createCuffLoop({ accessories, clock, recording, inFront }: Surro
   const timer = createCuffTimer(clock, { onStarted: () => update(), onEnded: judgeRun });
   let allowed = false;
   let failures = 0;
+  let lostInRun = false;
   let cancelReminders: Cancel | undefined;
   let cancelReports: Cancel | undefined;
 
@@ -95,7 +96,12 @@ export function createCuffLoop({ accessories, clock, recording, inFront }: Surro
   }
 
   function follow(cuff: Cuff | null): void {
+    lostInRun ||= timer.isMeasuring();
     end('link-lost');
+    if (cuff && lostInRun) {
+      lostInRun = false;
+      timer.recover(cuff);
+    }
     let lastPhase = cuff?.status.get()?.phase;
     cancelReports?.();
     cancelReports = cuff?.status.subscribe((status) => {

@@ -14,6 +14,8 @@ export interface CuffTimer {
   drive: (cuff: Cuff | null) => void;
   /** Takes every report, driven or not: the wearer can start a run on the unit itself. */
   hear: (status: CuffStatus) => void;
+  /** Stops a run that went on out of reach. When it ended is unknown, so a whole rest follows. */
+  recover: (cuff: Cuff) => void;
   isMeasuring: () => boolean;
 }
 
@@ -73,6 +75,10 @@ export function createCuffTimer(clock: Clock, { onStarted, onEnded }: RunListene
       driven = cuff;
       if (run !== 'none') beginRest();
       planNext();
+    },
+    recover(cuff) {
+      cuff.stop();
+      beginRest();
     },
     hear({ phase, pressureMmHg }) {
       const squeezing = phase === 'measuring' || pressureMmHg >= DEFLATED_MMHG;
