@@ -7,9 +7,8 @@ export interface TrackLabel {
   name: string | null;
   mode: Mode | null;
   utcOffsetMin: number | null;
-  /** Only our own JSON has all of it. */
-  header?: JourneyHeader;
-  markers?: Marker[];
+  /** What only our own JSON knows, and for any other file is worked out. */
+  exact?: { header: Partial<JourneyHeader>; markers: Marker[] };
 }
 
 /** What a file holds, in its own order and unchecked. A missing time or position is NaN. */

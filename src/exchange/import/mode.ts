@@ -17,8 +17,9 @@ export function modeOfActivity(activity: string): Mode | null {
 }
 
 /** Speeds cannot tell a boat or a motorbike from the rest. */
-export function modeOfSpeeds({ avgSpeedMs, maxSpeedMs }: Totals): Mode {
-  if (avgSpeedMs > 42 || (avgSpeedMs > 25 && maxSpeedMs > 70)) return 'plane';
+export function modeOfSpeeds({ avgSpeedMs, maxSpeedMs, elevGainM, movingS }: Totals): Mode {
+  // A light aircraft is no quicker than a car on a motorway, but climbs as no fast road does.
+  if (avgSpeedMs > 48 || (maxSpeedMs > 42 && elevGainM > 0.45 * movingS)) return 'plane';
   if (avgSpeedMs > 10 || (avgSpeedMs > 4 && maxSpeedMs > 22)) return 'car';
   return avgSpeedMs > 4.2 || (avgSpeedMs > 2.5 && maxSpeedMs > 8) ? 'bicycle' : 'foot';
 }

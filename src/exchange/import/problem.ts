@@ -19,6 +19,8 @@ const SENTENCES = {
   'no-track': 'This file has no track in it.',
   'no-times': 'This file has a route with no times, and a journey needs a time for each point.',
   'csv-times': 'The times in this CSV are not in the form 2027-01-31T09:30:00Z.',
+  'csv-columns': 'A row of this CSV has more values than its header has names.',
+  'csv-numbers': 'A number in this CSV has a unit or other text after it, so take that out first.',
   'no-positions': 'None of the points in this file has a valid position.',
   cut: 'This file is cut short, so copy or export it again.',
   malformed: 'This file is damaged, so copy or export it again.',
