@@ -24,7 +24,7 @@ export interface Accessories {
   devices: Live<DeviceList>;
   /** For the cuff loop alone, which keeps the limits. */
   cuff: Live<Cuff | null>;
-  /** Scans for a minute, as soon as the radio is on. Asks for permission, so it is also the retry. */
+  /** Scans for a minute once the radio is on. Asks for permission, so it is also the retry. */
   scan: () => void;
   stopScan: () => void;
   /** Saves the device, with auto-connect on, once it is recognised. */

@@ -31,7 +31,7 @@ interface RosterListener {
 }
 
 interface Roster {
-  /** Saved devices first. */
+  /** Saved devices first. One that has not changed stays the same object. */
   list: () => Accessory[];
   links: ReadonlyMap<string, Link>;
   linkTo: (id: string) => Link;
@@ -48,6 +48,7 @@ export function createRoster(
   const links = new Map<string, Link>();
   // A connected device stops advertising, so a new scan would lose its name before it is saved.
   const firstSightings = new Map<string, Sighting | undefined>();
+  const described = new Map<string, { sources: unknown[]; accessory: Accessory }>();
 
   const savedAs = (id: string): Device | undefined => saved.get().find((other) => other.id === id);
 
@@ -55,7 +56,13 @@ export function createRoster(
     const device = savedAs(id);
     const sighting =
       scanner.get().sightings.get(id) ?? (device ? undefined : firstSightings.get(id));
-    return describeAccessory(id, device, sighting, links.get(id)?.status.get() ?? UNLINKED);
+    const status = links.get(id)?.status.get() ?? UNLINKED;
+    const sources = [device, sighting, status];
+    const last = described.get(id);
+    if (last?.sources.every((source, i) => source === sources[i])) return last.accessory;
+    const accessory = describeAccessory(id, device, sighting, status);
+    described.set(id, { sources, accessory });
+    return accessory;
   }
 
   async function amend(id: string, changes: Partial<Device>): Promise<void> {
@@ -99,6 +106,7 @@ export function createRoster(
     list() {
       const savedIds = saved.get().map(({ id }) => id);
       const ids = new Set([...savedIds, ...scanner.get().sightings.keys(), ...links.keys()]);
+      for (const id of described.keys()) if (!ids.has(id)) described.delete(id);
       return [...ids].map(describe);
     },
     forget(id) {

@@ -2,7 +2,7 @@ import { hasBit, type Bytes } from '../bluetooth/bytes';
 import type { Decoder, SerialProtocol, Sink } from '../bluetooth/protocol';
 import { oximetry } from './health-value';
 
-// There is no checksum. Only a frame's first byte has its top bit set, and editions differ in length.
+// There is no checksum. Only a frame's first byte has its top bit set; editions differ in length.
 const FRAME_LENGTHS = [5, 6, 7, 8, 9];
 const TOO_LONG = 10;
 /** In byte 0: no signal, probe unplugged. In byte 2: no finger, searching. */

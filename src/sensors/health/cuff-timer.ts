@@ -9,7 +9,7 @@ const LONGEST_SILENCE_MS = 30_000;
 /** Below this the arm counts as resting. */
 const DEFLATED_MMHG = 15;
 
-export interface CuffTimer {
+interface CuffTimer {
   /** Runs this cuff again and again; with null, stops it. */
   drive: (cuff: Cuff | null) => void;
   /** Takes every report, driven or not: the wearer can start a run on the unit itself. */

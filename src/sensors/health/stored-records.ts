@@ -16,7 +16,7 @@ interface Arrival extends HealthRecord {
   mayBeStored: boolean;
 }
 
-export interface RecordSieve {
+interface RecordSieve {
   connected: () => void;
   add: (record: HealthRecord) => void;
 }

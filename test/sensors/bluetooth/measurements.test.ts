@@ -73,6 +73,15 @@ test('a listener that throws is reported and costs no later packet', () => {
   expect([errors.splice(0).length, measurements.length]).toEqual([1, 2]);
 });
 
+test('one device’s readings leave the other rows as they are', () => {
+  const { strap, cuff, rowOf, wait } = createRig({ paired: ['strap', 'cuff'] });
+  wait(2);
+  const before = [rowOf(strap), rowOf(cuff)];
+  wait(2);
+  expect(rowOf(strap)).not.toBe(before[0]);
+  expect(rowOf(cuff)).toBe(before[1]);
+});
+
 test('a 25 Hz receiver wakes the device list once a second and health figures never', () => {
   const { accessories, receiver, wait } = createRig({ paired: ['receiver'] });
   receiver.rateHz.set(25);
