@@ -17,7 +17,7 @@ export interface PickedFile {
 export interface Files {
   /** Makes an empty file, and the folders that lead to it. */
   create: (path: string) => Promise<FileSink>;
-  /** In one step. The target's folder exists and the target does not. */
+  /** In one step, to a name that is free. It makes the folders that lead there. */
   move: (from: string, to: string) => Promise<void>;
   /** Removes a file, or a folder with all in it. A missing one is no error. */
   remove: (path: string) => Promise<void>;
@@ -25,7 +25,7 @@ export interface Files {
   list: (folder: string) => Promise<string[]>;
   /** Null for a missing file. */
   sizeBytes: (path: string) => Promise<number | null>;
-  /** Packs files into a new archive, each at its root under its own name. Paths are plain ASCII. */
+  /** Packs files into a new archive, each at its root under its own name. */
   zip: (paths: string[], target: string) => Promise<void>;
   /** Opens the share sheet. The system does not say whether the user sent the file. */
   share: (path: string, mimeType: string) => Promise<void>;

@@ -101,8 +101,6 @@ function stageIn(files: Files, stageFolder: string): Stage {
       return target;
     },
     async keep(path, folder, name) {
-      // A folder comes into being only with a file in it.
-      await writeText(files, `${folder}/.folder`, []);
       const target = `${folder}/${name}`;
       await writing(() => files.move(path, target));
       return target;

@@ -72,7 +72,13 @@ export function documentFiles({ FileSystem, Sharing, DocumentPicker, zip }: Libr
 
   return {
     create: promising(create),
-    move: async (from, to) => await fileAt(from).move(fileAt(to)),
+    async move(from, to) {
+      folderAt(to.split('/').slice(0, -1).join('/')).create({
+        intermediates: true,
+        idempotent: true,
+      });
+      await fileAt(from).move(fileAt(to));
+    },
     remove: promising((path) => removeUri(uriOf(path))),
     list: promising(list),
     sizeBytes: promising(sizeBytes),

@@ -31,9 +31,13 @@ export async function pickedFile(path: string): Promise<PickedFile> {
 export function nodeFiles(root: string): NodeFiles {
   const full = (path: string): string => join(root, path);
 
-  async function create(path: string): Promise<FileSink> {
+  async function withFolders(path: string): Promise<string> {
     await fs.mkdir(dirname(full(path)), { recursive: true });
-    const handle = await fs.open(full(path), 'w');
+    return full(path);
+  }
+
+  async function create(path: string): Promise<FileSink> {
+    const handle = await fs.open(await withFolders(path), 'w');
     return { write: (bytes) => handle.writeFile(bytes), close: () => handle.close() };
   }
 
@@ -41,7 +45,7 @@ export function nodeFiles(root: string): NodeFiles {
     shared: [],
     toPick: [],
     create,
-    move: (from, to) => fs.rename(full(from), full(to)),
+    move: async (from, to) => fs.rename(full(from), await withFolders(to)),
     remove: (path) => fs.rm(full(path), { recursive: true, force: true }),
     list: (folder) => fs.readdir(full(folder)).catch(() => []),
     sizeBytes: (path) =>

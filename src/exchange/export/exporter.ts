@@ -4,7 +4,7 @@ import type { Logbook } from '../../logbook/logbook';
 import type { Clock } from '../../time/clock';
 import { stepOf, unwatched, type Progress } from '../../time/progress';
 import type { Files } from '../files';
-import { createStaging, writing, type Stage } from '../staging';
+import { writing, type Stage, type Staging } from '../staging';
 import { ExportRefusal } from './export-refusal';
 import { asciiFileStem, createUniqueNames, fileStem, isoDay } from './file-name';
 import { FORMATS } from './formats/formats';
@@ -35,6 +35,7 @@ export interface Exporter {
 interface Surroundings {
   logbook: Logbook;
   files: Files;
+  staging: Staging;
   clock: Pick<Clock, 'now' | 'utcOffsetMin'>;
   newId: () => string;
   onExported: (format: ExportFormat) => void;
@@ -42,9 +43,8 @@ interface Surroundings {
 }
 
 export function createExporter(surroundings: Surroundings): Exporter {
-  const { logbook, files, clock, newId, onExported, report } = surroundings;
+  const { logbook, files, staging, clock, newId, onExported, report } = surroundings;
   const { journeys, settings } = logbook;
-  const staging = createStaging({ files, newId, report });
   const shelf = createShelf({ rows: logbook.exportFiles, files, clock, newId });
   const today = (): string => isoDay(clock.now(), clock.utcOffsetMin(clock.now()));
 

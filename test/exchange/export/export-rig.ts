@@ -5,6 +5,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { onTestFinished, vi } from 'vitest';
 import { createExporter } from '../../../src/exchange/export/exporter';
+import { createStaging } from '../../../src/exchange/staging';
 import {
   EXPORT_FORMATS,
   type ExportFile,
@@ -26,7 +27,14 @@ export async function exportRig({ root = scratchFolder(), databasePath = ':memor
   const report = (error: unknown) => {
     throw error;
   };
-  const exporter = createExporter({ logbook, files, clock, newId: randomUUID, onExported, report });
+  const shared = { files, newId: randomUUID, report };
+  const exporter = createExporter({
+    ...shared,
+    logbook,
+    clock,
+    onExported,
+    staging: createStaging(shared),
+  });
   await exporter.sweep();
 
   function textOf({ path, format }: ExportFile) {
@@ -44,7 +52,7 @@ export async function exportRig({ root = scratchFolder(), databasePath = ':memor
 
   const filesOnDisk = () =>
     readdirSync(root, { recursive: true, withFileTypes: true })
-      .filter((entry) => entry.isFile() && entry.name !== '.folder')
+      .filter((entry) => entry.isFile())
       .map(({ name }) => name);
   const add = (contents: Parameters<typeof addJourney>[1]) => addJourney(logbook, contents);
   return { root, logbook, files, exporter, onExported, add, textOf, inEveryFormat, filesOnDisk };

@@ -6,7 +6,6 @@ import { rowsOf } from '../../../src/exchange/export/formats/rows';
 import { EXPORT_FORMATS } from '../../../src/journey/export-file';
 import { newHeader } from '../../../src/journey/journey';
 import { inTimeOrder, pageWithin, sampleCount } from '../../../src/journey/page';
-import { READING_KINDS } from '../../../src/journey/reading';
 import { journeyOf, summarise } from '../../../src/journey/summary';
 import { anyPage } from '../../support/arbitrary-samples';
 import { T0 } from '../../support/samples';

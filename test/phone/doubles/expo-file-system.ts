@@ -61,6 +61,11 @@ class Directory extends Entry {
     return statOf(this.uri)?.isDirectory() ?? false;
   }
 
+  create({ intermediates = false, idempotent = false }) {
+    if (this.exists && !idempotent) throw new Error('It already exists');
+    if (!this.exists) fs.mkdirSync(pathOf(this.uri), { recursive: intermediates });
+  }
+
   list() {
     const names = fs.readdirSync(pathOf(this.uri));
     return names.map((name) => new Entry(`${this.uri}/${encodeURIComponent(name)}`));
