@@ -3,7 +3,10 @@ import { roundWithin } from './rounding';
 /** Stored chunks refer to a kind by its place here: only ever append. */
 export const READING_KINDS = ['hr', 'bp', 'temp', 'spo2', 'accel'] as const;
 export type ReadingKind = (typeof READING_KINDS)[number];
-export type HealthKind = Exclude<ReadingKind, 'accel'>;
+
+/** In the order that they are shown. */
+export const HEALTH_KINDS = ['hr', 'spo2', 'temp', 'bp'] as const satisfies ReadingKind[];
+export type HealthKind = (typeof HEALTH_KINDS)[number];
 
 /**
  * What a sensor reports. The values are, for

@@ -12,7 +12,7 @@ export interface TimeSource {
   after: (delayMs: number, run: () => void) => Cancel;
 }
 
-export interface Clock extends Omit<TimeSource, 'monotonicMs'> {
+export interface Clock extends TimeSource {
   /** The sum of the wall clock's steps back since launch. */
   steppedBackMs: () => number;
   /** The wall clock with those steps undone: for ages and deadlines. */
@@ -82,8 +82,7 @@ export function createClock(source: TimeSource): Clock {
   }
 
   return {
-    now: source.now,
-    utcOffsetMin: source.utcOffsetMin,
+    ...source,
     steppedBackMs() {
       steadyNow();
       return steppedBackMs;

@@ -1,5 +1,5 @@
 import type { Device } from '../../journey/device';
-import type { HealthKind } from '../../journey/reading';
+import { HEALTH_KINDS, type HealthKind } from '../../journey/reading';
 import { NAMED_MODELS, PROFILES, SERIAL_PROTOCOLS, SERIAL_SERVICES } from './catalogue';
 import type { LinkStatus } from './link';
 import type { Identity } from './protocol';
@@ -72,8 +72,6 @@ export interface Health extends LatestReadings {
   /** The kinds that have a link up. Many cuffs have one only just after measuring. */
   connected: HealthKind[];
 }
-
-const HEALTH_KINDS: HealthKind[] = ['hr', 'spo2', 'temp', 'bp'];
 
 /** Keeps the list of kinds from `before` when it is the same, so that nobody is told of it. */
 export function healthOf(accessories: Accessory[], before?: Health): Health {

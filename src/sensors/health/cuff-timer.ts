@@ -30,9 +30,12 @@ export function createCuffTimer(clock: Clock, { onStarted, onEnded }: RunListene
   let run: 'none' | 'requested' | 'under-way' = 'none';
   let startedAt = -Infinity;
   let progressedAt = -Infinity;
+  /** On the monotonic clock, so that a step forward of the wall clock cannot cut a rest short. */
   let restingSince = -Infinity;
   let wasSqueezing = false;
   let cancelNext: Cancel | undefined;
+
+  const restLeftMs = (): number => restingSince + LEAST_REST_MS - clock.monotonicMs();
 
   function at(time: number, act: () => void): void {
     cancelNext = clock.after(Math.max(0, time - clock.steadyNow()), act);
@@ -43,11 +46,12 @@ export function createCuffTimer(clock: Clock, { onStarted, onEnded }: RunListene
     if (run !== 'none') {
       at(Math.min(startedAt + LONGEST_RUN_MS, progressedAt + LONGEST_SILENCE_MS), giveUp);
     } else if (driven && driven.status.get()?.phase !== 'initialising') {
-      at(Math.max(startedAt + PERIOD_MS, restingSince + LEAST_REST_MS), startRun);
+      at(Math.max(startedAt + PERIOD_MS, clock.steadyNow() + restLeftMs()), startRun);
     }
   }
 
   function startRun(): void {
+    if (restLeftMs() > 0) return planNext();
     run = 'requested';
     startedAt = progressedAt = clock.steadyNow();
     planNext();
@@ -57,7 +61,7 @@ export function createCuffTimer(clock: Clock, { onStarted, onEnded }: RunListene
 
   function beginRest(): void {
     run = 'none';
-    restingSince = clock.steadyNow();
+    restingSince = clock.monotonicMs();
   }
 
   function giveUp(): void {
@@ -82,7 +86,7 @@ export function createCuffTimer(clock: Clock, { onStarted, onEnded }: RunListene
     },
     hear({ phase, pressureMmHg }) {
       const squeezing = phase === 'measuring' || pressureMmHg >= DEFLATED_MMHG;
-      if (squeezing || wasSqueezing) restingSince = clock.steadyNow();
+      if (squeezing || wasSqueezing) restingSince = clock.monotonicMs();
       wasSqueezing = squeezing;
       if (run !== 'none' && phase === 'measuring') {
         run = 'under-way';
