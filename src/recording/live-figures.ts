@@ -56,7 +56,8 @@ export function createDashboard(
       const ageMs = now - latest.t;
       const signal = ageMs > SIGNAL_LOST_MS ? 'lost' : 'found';
       if (ageMs > FIX_LASTS_MS) return { ...UNKNOWN, ...travel, signal };
-      const { headingDeg, altM, accuracyM, satellites } = latest;
+      const { headingDeg, altM, accuracyM } = latest;
+      const satellites = latest.source === 'external' ? latest.satellites : null;
       const speedMs = latest.speedMs ?? step?.speedMs ?? null;
       return { ...travel, signal, speedMs, headingDeg, altM, accuracyM, satellites };
     },

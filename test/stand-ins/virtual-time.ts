@@ -10,6 +10,8 @@ export interface VirtualTime {
   phone: TimeSource;
   /** Moves on, running every timer on the way at its own moment. */
   advance: (ms: number) => void;
+  /** Moves on with everything asleep. What fell due runs, once, at the next `advance`. */
+  leap: (ms: number) => void;
   /** Holds the phone's timers, as Android does in the background; the world's go on. */
   freezeTimers: (frozen: boolean) => void;
   /** Steps the phone's wall clock. */
@@ -66,6 +68,9 @@ export function createVirtualTime(startAt: number, utcOffsetMin = localOffsetMin
       after: scheduler(true),
     },
     advance,
+    leap(ms) {
+      now += ms;
+    },
     freezeTimers(value) {
       frozen = value;
       advance(0);

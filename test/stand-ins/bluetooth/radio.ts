@@ -1,4 +1,4 @@
-import type { Radio, RadioState } from '../../../src/sensors/bluetooth/radio';
+import type { Radio } from '../../../src/sensors/bluetooth/radio';
 import { cancelAll, type Cancel } from '../../../src/time/feed';
 import { createLive, type WritableLive } from '../../../src/time/live';
 import type { WorldTime } from '../virtual-time';
