@@ -11,8 +11,15 @@ export interface Job {
 
 export interface Work {
   job: Job | null;
-  /** Ignored while another job runs. A failure that `task` lets through is told to the user. */
-  run: (title: string, task: (progress: Progress) => Promise<unknown>) => void;
+  /**
+   * Ignored while another job runs. `afterwards` gets the result once the job is over, so the dialog
+   * does not linger around a share sheet. A failure that either lets through is told to the user.
+   */
+  run: <Result>(
+    title: string,
+    task: (progress: Progress) => Promise<Result>,
+    afterwards?: (result: Result) => unknown,
+  ) => void;
 }
 
 /** Long work, one job at a time. Show it with WorkDialog. */
@@ -21,7 +28,7 @@ export function useWork(): Work {
   const [job, setJob] = useState<Job | null>(null);
   const running = useRef(false);
 
-  const run: Work['run'] = (title, task) => {
+  const run: Work['run'] = (title, task, afterwards) => {
     if (running.current) return;
     running.current = true;
     const fraction = createLive(0);
@@ -31,12 +38,11 @@ export function useWork(): Work {
       if (cancelled.get()) throw new Cancelled();
       fraction.set(reached);
     };
-    attempt(
-      task(progress).finally(() => {
-        running.current = false;
-        setJob(null);
-      }),
-    );
+    const end = (): void => {
+      running.current = false;
+      setJob(null);
+    };
+    attempt(task(progress).finally(end).then(afterwards));
   };
 
   return { job, run };

@@ -1,0 +1,38 @@
+import type { FileOutcome } from '../../exchange/import/outcome';
+import type { ExportFile } from '../../journey/export-file';
+import type { Format } from '../wording/format';
+
+export function counted(format: Format, count: number, noun: string): string {
+  return `${format.number(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+const listed = (parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
+
+function sizeOf(format: Format, bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1000);
+  return kilobytes < 1000
+    ? `${format.number(kilobytes)} kB`
+    : `${format.number(bytes / 1e6, 1)} MB`;
+}
+
+/** Its size and date, and on a second line what a private one left out. */
+export function describeFile(format: Format, file: ExportFile): string {
+  const { sizeBytes, createdAt, endsHidden, healthLeftOut } = file;
+  const made = listed([sizeOf(format, sizeBytes), format.date(createdAt)]);
+  const leftOut = listed([
+    endsHidden && 'Start and end hidden',
+    healthLeftOut && 'No health readings',
+  ]);
+  return `${made}\n${leftOut}`.trim();
+}
+
+/** What a file gave. Empty when it gave nothing. */
+export function describeYield(format: Format, outcome: FileOutcome): string {
+  const part = (count: number, noun: string, fate: string): string | false =>
+    count > 0 && `${counted(format, count, noun)} ${fate}`;
+  return listed([
+    part(outcome.added.length, 'journey', 'added'),
+    part(outcome.alreadyThere, 'journey', 'already there'),
+    part(outcome.skippedPoints, 'point', 'skipped'),
+  ]);
+}
