@@ -1,8 +1,8 @@
 import { localDate } from '../../journey/name';
 
 const STYLES = {
-  time: { hour: 'numeric', minute: '2-digit' },
-  exactTime: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
+  time: { timeStyle: 'short' },
+  exactTime: { timeStyle: 'medium' },
   /** "8 Jan" */
   shortDay: { day: 'numeric', month: 'short' },
   /** "Fri 8 Jan" */

@@ -31,7 +31,8 @@ export function drive(page: Page) {
     /** Opens the app for the first time, and accepts the notice. */
     async install() {
       await page.goto('/');
-      await tap('I understand');
+      // A dev server may first have to build the app.
+      await role('button', 'I understand').click({ timeout: 0 });
     },
     async start(mode?: string) {
       if (mode) await role('radio', mode).click();
