@@ -1,32 +1,27 @@
+import { failingAs, writing } from './export-failure';
 import type { Files } from './files';
 
 const WORK_FOLDER = 'staging';
 /** Enough to make the cost of a native call small, and little enough to keep memory flat. */
 const CHARACTERS_PER_WRITE = 64 * 1024;
 
-/** The file system would not take a file, which on a phone means that it is full. */
-export class WriteFailure extends Error {
-  override name = 'WriteFailure';
-
-  constructor() {
-    super('Export failed – free some space');
-  }
-}
-
-export class ShareFailure extends Error {
-  override name = 'ShareFailure';
-
-  constructor() {
-    super('The share sheet could not be opened. Try again.');
-  }
-}
-
 export type TextStream = AsyncIterable<string> | Iterable<string>;
+
+/** Adds to the file being written. */
+export type Append = (text: TextStream) => Promise<void>;
+type Compose = (append: Append) => Promise<void>;
+
+/** A finished file that is not kept. It stays until the next launch, as another app may read it late. */
+export interface Parcel {
+  share: () => Promise<void>;
+}
 
 /** A folder to work in. Names are plain ASCII without spaces, and may lead through subfolders. */
 export interface Stage {
   /** Writes UTF-8 and gives the file's path. A failure of `text` itself passes through unchanged. */
   write: (name: string, text: TextStream) => Promise<string>;
+  /** The same, for a file that is written in several goes. */
+  compose: (name: string, compose: Compose) => Promise<string>;
   /** Packs staged files, removes them, and gives the archive's path. */
   zip: (name: string, paths: string[]) => Promise<string>;
   /** Moves a finished file out in one step, under any name, and gives its new path. */
@@ -37,15 +32,12 @@ export interface Stage {
 export interface Staging {
   /** However `work` ends, what it left on its stage is removed. */
   using: <T>(work: (stage: Stage) => Promise<T>) => Promise<T>;
-  /**
-   * Hands the file whose path `make` gives to the share sheet, as `name`.
-   * It stays until the next launch, since the receiving app may read it later.
-   */
-  shareOnce: (
+  /** Readies the file whose path `make` gives for the share sheet, as `name`. */
+  parcel: (
     name: string,
     mimeType: string,
     make: (stage: Stage) => Promise<string>,
-  ) => Promise<void>;
+  ) => Promise<Parcel>;
   /** Removes what earlier launches left. Call it at launch, before any work. */
   sweep: () => Promise<void>;
 }
@@ -56,53 +48,43 @@ interface Surroundings {
   report: (error: unknown) => void;
 }
 
-/** The system's own error is dropped, as it names the file and so the journey. */
-export async function writing<T>(step: () => Promise<T>): Promise<T> {
-  try {
-    return await step();
-  } catch {
-    throw new WriteFailure();
-  }
-}
-
-export function shareFile(files: Files, path: string, mimeType: string): Promise<void> {
-  return files.share(path, mimeType).catch(() => Promise.reject(new ShareFailure()));
-}
-
-async function writeText(files: Files, path: string, text: TextStream): Promise<string> {
+async function writeText(files: Files, path: string, compose: Compose): Promise<string> {
   const encoder = new TextEncoder();
-  const sink = await writing(() => files.create(path));
+  const sink = await writing(files.create(path));
   let waiting = '';
   async function flush(): Promise<void> {
     const bytes = encoder.encode(waiting);
     waiting = '';
-    await writing(() => sink.write(bytes));
+    await writing(sink.write(bytes));
   }
 
   try {
-    for await (const piece of text) {
-      waiting += piece;
-      if (waiting.length >= CHARACTERS_PER_WRITE) await flush();
-    }
+    await compose(async (text) => {
+      for await (const piece of text) {
+        waiting += piece;
+        if (waiting.length >= CHARACTERS_PER_WRITE) await flush();
+      }
+    });
     if (waiting) await flush();
   } finally {
-    await writing(() => sink.close());
+    await writing(sink.close());
   }
   return path;
 }
 
 function stageIn(files: Files, stageFolder: string): Stage {
   return {
-    write: (name, text) => writeText(files, `${stageFolder}/${name}`, text),
+    write: (name, text) => writeText(files, `${stageFolder}/${name}`, (append) => append(text)),
+    compose: (name, compose) => writeText(files, `${stageFolder}/${name}`, compose),
     async zip(name, paths) {
       const target = `${stageFolder}/${name}`;
-      await writing(() => files.zip(paths, target));
-      for (const path of paths) await writing(() => files.remove(path));
+      await writing(files.zip(paths, target));
+      for (const path of paths) await writing(files.remove(path));
       return target;
     },
     async keep(path, folder, name) {
       const target = `${folder}/${name}`;
-      await writing(() => files.move(path, target));
+      await writing(files.move(path, target));
       return target;
     },
   };
@@ -120,11 +102,11 @@ export function createStaging({ files, newId, report }: Surroundings): Staging {
 
   return {
     using,
-    async shareOnce(name, mimeType, make) {
+    async parcel(name, mimeType, make) {
       const path = await using(async (stage) =>
         stage.keep(await make(stage), `${WORK_FOLDER}/shared-${newId()}`, name),
       );
-      await shareFile(files, path, mimeType);
+      return { share: () => failingAs('not-shared', files.share(path, mimeType)) };
     },
     async sweep() {
       for (const name of await files.list(WORK_FOLDER)) {

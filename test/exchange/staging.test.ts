@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { expect, test, vi } from 'vitest';
-import { createStaging, ShareFailure, WriteFailure } from '../../src/exchange/staging';
+import { ExportFailure } from '../../src/exchange/export-failure';
+import { createStaging } from '../../src/exchange/staging';
 import { nodeFiles } from '../stand-ins/node-files';
 import { scratchFolder } from '../support/scratch-folder';
 
@@ -28,11 +29,11 @@ test.each(['create', 'zip', 'move'] as const)(
   async (step) => {
     const { files, staging } = setUp();
     files[step] = () => Promise.reject(new Error('ENOSPC: /home-to-work.gpx'));
-    const sharing = staging.shareOnce('a.zip', 'application/zip', async (stage) =>
+    const packing = staging.parcel('a.zip', 'application/zip', async (stage) =>
       stage.zip('a.zip', [await stage.write('a.txt', ['a'])]),
     );
-    await expect(sharing).rejects.toEqual(new WriteFailure());
-    expect(files.shared).toEqual([]);
+    await expect(packing).rejects.toEqual(new ExportFailure('not-written'));
+    expect(await files.list('staging')).toEqual([]);
   },
 );
 
@@ -46,10 +47,11 @@ test('a failure of the text is not blamed on the disk', async () => {
   expect(await files.list('staging')).toEqual([]);
 });
 
-test('a file shared once stays until the next launch', async () => {
+test('a parcel stays until the next launch', async () => {
   const { files, staging } = setUp();
   for (const text of ['first', 'second']) {
-    await staging.shareOnce('log.csv', 'text/csv', (stage) => stage.write('a', [text]));
+    const parcel = await staging.parcel('log.csv', 'text/csv', (stage) => stage.write('a', [text]));
+    await parcel.share();
   }
   const paths = files.shared.map(({ path }) => path);
   expect(paths.map((path) => basename(path))).toEqual(['log.csv', 'log.csv']);
@@ -61,6 +63,6 @@ test('a file shared once stays until the next launch', async () => {
 test('a share sheet that does not open is its own failure', async () => {
   const { files, staging } = setUp();
   files.share = () => Promise.reject(new Error('busy'));
-  const sharing = staging.shareOnce('a.csv', 'text/csv', (stage) => stage.write('a', ['a']));
-  await expect(sharing).rejects.toThrow(ShareFailure);
+  const parcel = await staging.parcel('a.csv', 'text/csv', (stage) => stage.write('a', ['a']));
+  await expect(parcel.share()).rejects.toEqual(new ExportFailure('not-shared'));
 });

@@ -1,19 +1,20 @@
-import { localDate } from '../../journey/name';
 import type { Logbook } from '../../logbook/logbook';
 import type { Clock } from '../../time/clock';
 import { unwatched, type Progress } from '../../time/progress';
+import { ExportFailure, failedAs } from '../export-failure';
+import { today } from '../file-name';
 import type { PickedFile } from '../files';
-import { readBlock } from '../import/blocks';
+import { readBlock } from '../import/text/blocks';
 import { takeEach, type FileOutcome, type TakeFile } from '../import/outcome';
 import { FileProblem } from '../import/problem';
-import type { Staging } from '../staging';
+import type { Parcel, Staging } from '../staging';
 import { readBackup } from './read-backup';
 import { isBackup } from './records';
 import { writeBackup } from './write-backup';
 
 export interface Backups {
-  /** Hands one file to the share sheet, and sets `lastBackupAt`. Rejects as an export does. */
-  backUp: (progress?: Progress) => Promise<void>;
+  /** Makes the one file. Sharing it sets `lastBackupAt`. Both reject as an export does. */
+  pack: (progress?: Progress) => Promise<Parcel>;
   /**
    * Adds the journeys that are missing, and takes the theme and units of a backup that is whole.
    * It rejects only with Cancelled, and the journeys that were whole by then stay.
@@ -28,6 +29,10 @@ interface Surroundings {
   report: (error: unknown) => void;
 }
 
+function failAsBackup(error: unknown): never {
+  throw failedAs('not-written', error) ? new ExportFailure('backup-not-written') : error;
+}
+
 export function createBackups({ logbook, clock, staging, report }: Surroundings): Backups {
   const take: TakeFile = async (file, outcome, progress) => {
     if (!isBackup(await readBlock(file, 0))) throw new FileProblem('not-backup');
@@ -36,13 +41,19 @@ export function createBackups({ logbook, clock, staging, report }: Surroundings)
   };
 
   return {
-    async backUp(progress = unwatched) {
-      const now = clock.now();
-      const day = localDate(now, clock.utcOffsetMin(now)).toISOString().slice(0, 10);
-      await staging.shareOnce(`journeys-${day}.tripbackup`, 'application/octet-stream', (stage) =>
-        stage.write('backup', writeBackup(logbook, progress)),
-      );
-      await logbook.settings.update({ lastBackupAt: now }).catch(report);
+    async pack(progress = unwatched) {
+      const lastBackupAt = clock.now();
+      const parcel = await staging
+        .parcel(`journeys-${today(clock)}.tripbackup`, 'application/octet-stream', (stage) =>
+          stage.compose('backup', (append) => writeBackup(logbook, append, progress)),
+        )
+        .catch(failAsBackup);
+      return {
+        async share() {
+          await parcel.share();
+          await logbook.settings.update({ lastBackupAt }).catch(report);
+        },
+      };
     },
     restore: (files, progress = unwatched) => takeEach(files, take, progress, report),
   };

@@ -4,10 +4,10 @@ import { emptyPage, sampleCount } from '../../journey/page';
 import type { Logbook } from '../../logbook/logbook';
 import type { Progress } from '../../time/progress';
 import type { PickedFile } from '../files';
-import { blocksOf, textOf } from '../import/blocks';
-import { SAMPLES_PER_WRITE } from '../import/draft-track';
-import { giveWay } from '../import/give-way';
-import { createLineSplitter } from '../import/lines';
+import { blocksOf, textOf } from '../import/text/blocks';
+import { SAMPLES_PER_WRITE } from '../import/tracks/draft-track';
+import { giveWay } from '../give-way';
+import { createLineSplitter } from '../import/text/lines';
 import type { FileOutcome } from '../import/outcome';
 import { FileProblem } from '../import/problem';
 import {

@@ -4,7 +4,7 @@ import { toTrackPoint } from '../../journey/point';
 import { toReading } from '../../journey/reading';
 import { settingsSchema } from '../../journey/settings';
 import { decodeChunk, type Chunk } from '../../logbook/chunks/chunk-codec';
-import { headerSchema, markerSchema } from '../import/schemas';
+import { headerSchema, markerSchema } from '../schemas';
 
 // A backup is a record a line. After a damaged line the next is found again, so damage stays local.
 

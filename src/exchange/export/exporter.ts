@@ -3,30 +3,30 @@ import type { Journey } from '../../journey/journey';
 import type { Logbook } from '../../logbook/logbook';
 import type { Clock } from '../../time/clock';
 import { stepOf, unwatched, type Progress } from '../../time/progress';
+import { ExportFailure, failedAs, writing } from '../export-failure';
+import { asciiFileStem, createUniqueNames, fileStem, today } from '../file-name';
 import type { Files } from '../files';
-import { writing, type Stage, type Staging } from '../staging';
-import { ExportRefusal } from './export-refusal';
-import { asciiFileStem, createUniqueNames, fileStem, isoDay } from './file-name';
+import type { Parcel, Stage, Staging } from '../staging';
 import { FORMATS } from './formats/formats';
 import { writeMileageLog, type MileageQuery } from './mileage-log';
 import { createShelf } from './shelf';
 import { stageTrack, type ExportOptions } from './stage-track';
 
 /**
- * Work that fails leaves nothing behind. It rejects with Cancelled, or with a WriteFailure,
- * ShareFailure, ExportRefusal or Refusal, whose messages are for the user. Anything else is a fault.
+ * Work that fails leaves nothing behind. It rejects with Cancelled, or with an ExportFailure
+ * or a Refusal, whose messages are for the user. Anything else is a fault.
  */
 export interface Exporter {
   /** Makes a file and lists it under the journey. */
   exportJourney: (id: string, options: ExportOptions, progress?: Progress) => Promise<ExportFile>;
   share: (file: ExportFile) => Promise<void>;
   remove: (file: ExportFile) => Promise<void>;
-  /** Shares one zip. `leftOut` counts the journeys of which hiding the ends left nothing. */
-  shareSeveral: (
+  /** Makes one zip. `leftOut` counts the journeys of which hiding the ends left nothing. */
+  packSeveral: (
     ids: string[],
     options: ExportOptions,
     progress?: Progress,
-  ) => Promise<{ leftOut: number }>;
+  ) => Promise<Parcel & { leftOut: number }>;
   shareMileageLog: (query: MileageQuery) => Promise<void>;
   /** Tidies up after a kill. Await it at launch, before any file is made. It never rejects. */
   sweep: () => Promise<void>;
@@ -46,12 +46,11 @@ export function createExporter(surroundings: Surroundings): Exporter {
   const { logbook, files, staging, clock, newId, onExported, report } = surroundings;
   const { journeys, settings } = logbook;
   const shelf = createShelf({ rows: logbook.exportFiles, files, clock, newId });
-  const today = (): string => isoDay(clock.now(), clock.utcOffsetMin(clock.now()));
 
   /** Stored at every use: after a failed write, a setting is in force without being kept. */
   async function secret(): Promise<string> {
     const privacySecret = settings.get().privacySecret ?? newId();
-    await writing(() => settings.update({ privacySecret }));
+    await writing(settings.update({ privacySecret }));
     return privacySecret;
   }
 
@@ -70,11 +69,11 @@ export function createExporter(surroundings: Surroundings): Exporter {
       try {
         paths.push((await journeys.withTrack(id, (track) => stageTrack(track, job))).path);
       } catch (error) {
-        if (!(error instanceof ExportRefusal && error.reason === 'nothing-left')) throw error;
+        if (!failedAs('nothing-left', error)) throw error;
       }
     }
     if (paths.length === 0)
-      throw new ExportRefusal(ids.length > 0 ? 'nothing-left' : 'no-journeys');
+      throw new ExportFailure(ids.length > 0 ? 'nothing-left' : 'no-journeys');
     return paths;
   }
 
@@ -94,21 +93,25 @@ export function createExporter(surroundings: Surroundings): Exporter {
       ),
     share: shelf.share,
     remove: shelf.remove,
-    async shareSeveral(ids, options, progress = unwatched) {
+    async packSeveral(ids, options, progress = unwatched) {
       let paths: string[] = [];
-      await staging.shareOnce(`journeys-${today()}.zip`, 'application/zip', async (stage) => {
+      const name = `journeys-${today(clock)}.zip`;
+      const parcel = await staging.parcel(name, 'application/zip', async (stage) => {
         paths = await stageSeveral(stage, ids, options, progress);
         const archive = await stage.zip('journeys.zip', paths);
         progress(1);
         onExported(options.format);
         return archive;
       });
-      return { leftOut: ids.length - paths.length };
+      return { ...parcel, leftOut: ids.length - paths.length };
     },
-    shareMileageLog: (query) =>
-      staging.shareOnce(`mileage-${today()}.csv`, FORMATS.csv.mimeType, (stage) =>
+    async shareMileageLog(query) {
+      const name = `mileage-${today(clock)}.csv`;
+      const parcel = await staging.parcel(name, FORMATS.csv.mimeType, (stage) =>
         stage.write('mileage.csv', writeMileageLog(journeys, query)),
-      ),
+      );
+      await parcel.share();
+    },
     async sweep() {
       await staging.sweep().catch(report);
       await shelf.reconcile().catch(report);

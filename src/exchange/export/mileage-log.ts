@@ -4,11 +4,10 @@ import { localDate } from '../../journey/name';
 import { roundTo } from '../../journey/rounding';
 import { ALL_TIME, type Span } from '../../journey/span';
 import type { Unit } from '../../journey/units';
-import type { ListedJourney } from '../../logbook/journey-list';
 import type { Logbook } from '../../logbook/logbook';
-import { ExportRefusal } from './export-refusal';
+import { everyJourney } from '../every-journey';
+import { ExportFailure } from '../export-failure';
 
-const JOURNEYS_PER_QUERY = 200;
 /** Without it, Excel reads UTF-8 as the computer's own code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
@@ -59,17 +58,12 @@ async function* endedJourneys(
   journeys: Logbook['journeys'],
   { mode, span = ALL_TIME }: MileageQuery,
 ): AsyncGenerator<Journey> {
-  let after: ListedJourney | undefined;
-  do {
-    const page = await journeys.list({ limit: JOURNEYS_PER_QUERY, mode, after });
-    for (const { journey, summarised } of page) {
-      if (journey.startedAt < span.from) return;
-      if (journey.startedAt > span.to || journey.state === 'recording') continue;
-      const withFigures = summarised ? journey : await journeys.get(journey.id);
-      if (withFigures) yield withFigures;
-    }
-    after = page[JOURNEYS_PER_QUERY - 1];
-  } while (after);
+  for await (const { journey, summarised } of everyJourney(journeys, mode)) {
+    if (journey.startedAt < span.from) return;
+    if (journey.startedAt > span.to || journey.state === 'recording') continue;
+    const withFigures = summarised ? journey : await journeys.get(journey.id);
+    if (withFigures) yield withFigures;
+  }
 }
 
 const line = (cells: unknown[]): string => `${Papa.unparse([cells])}\r\n`;
@@ -85,5 +79,5 @@ export async function* writeMileageLog(
     isEmpty = false;
     yield line(rowOf(journey, query.unit));
   }
-  if (isEmpty) throw new ExportRefusal('no-journeys');
+  if (isEmpty) throw new ExportFailure('no-journeys');
 }

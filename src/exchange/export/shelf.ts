@@ -2,10 +2,10 @@ import { EXPORT_FORMATS, type ExportFile } from '../../journey/export-file';
 import type { ExportFiles } from '../../logbook/export-files';
 import { createTurns } from '../../logbook/turns';
 import type { Clock } from '../../time/clock';
+import { ExportFailure, failingAs, writing } from '../export-failure';
+import { createUniqueNames } from '../file-name';
 import type { Files } from '../files';
-import { shareFile, writing, type Stage } from '../staging';
-import { ExportRefusal } from './export-refusal';
-import { createUniqueNames } from './file-name';
+import type { Stage } from '../staging';
 import { FORMATS } from './formats/formats';
 
 const FOLDER = 'exports';
@@ -34,7 +34,7 @@ export function createShelf({ rows, files, clock, newId }: Surroundings): Shelf 
   async function addRow(path: string, description: Description): Promise<ExportFile> {
     const sizeBytes = (await files.sizeBytes(path)) ?? 0;
     const file = { ...description, id: newId(), path, sizeBytes, createdAt: clock.now() };
-    await writing(() => rows.add(file));
+    await writing(rows.add(file));
     return file;
   }
 
@@ -52,17 +52,17 @@ export function createShelf({ rows, files, clock, newId }: Surroundings): Shelf 
         try {
           return await addRow(path, description);
         } catch (error) {
-          await writing(() => files.remove(path));
+          await writing(files.remove(path));
           throw error;
         }
       }),
     async share(file) {
-      if (await dropIfMissing(file)) throw new ExportRefusal('file-missing');
-      await shareFile(files, file.path, FORMATS[file.format].mimeType);
+      if (await dropIfMissing(file)) throw new ExportFailure('file-missing');
+      await failingAs('not-shared', files.share(file.path, FORMATS[file.format].mimeType));
     },
     remove: ({ id, path }) =>
       inTurn([FOLDER], async () => {
-        await files.remove(path).catch(() => Promise.reject(new ExportRefusal('not-deleted')));
+        await failingAs('not-deleted', files.remove(path));
         await rows.remove(id);
       }),
     reconcile: () =>

@@ -1,19 +1,12 @@
 import Papa from 'papaparse';
-import { READING_KINDS, type ReadingKind } from '../../journey/reading';
+import { READING_KINDS } from '../../journey/reading';
+import { POINT_COLUMNS, VALUE_COLUMNS } from '../csv-columns';
 import { bareFix, UNKNOWN_DEVICE, type Finding, type FormatParser } from './finding';
-import { createLineSplitter } from './lines';
+import { createLineSplitter } from './text/lines';
 import { FileProblem } from './problem';
-import { numberOf, timeOf, utcOffsetMinOf } from './values';
+import { numberOf, timeOf, utcOffsetMinOf } from './text/values';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const POINT_COLUMNS = ['time', 'lat', 'lon', 'alt_m', 'speed_ms', 'heading', 'accuracy_m', 'sats'];
-const VALUE_COLUMNS: Record<ReadingKind, string[]> = {
-  hr: ['hr'],
-  bp: ['bp', 'bp_dia', 'bp_pulse'],
-  temp: ['temp'],
-  spo2: ['spo2', 'spo2_pulse'],
-  accel: ['accel_x', 'accel_y', 'accel_z'],
-};
 
 interface Header {
   delimiter: string;
@@ -55,7 +48,8 @@ interface RowReader {
 
 function createRowReader({ delimiter, names }: Header): RowReader {
   const placesOf = (columns: string[]): number[] => columns.map((name) => names.indexOf(name));
-  const [time, lat, lon, alt, speed, heading, accuracy, sats] = placesOf(POINT_COLUMNS);
+  const time = names.indexOf('time');
+  const [lat, lon, alt, speed, heading, accuracy, sats] = placesOf(POINT_COLUMNS);
   const sensors = READING_KINDS.map((kind) => ({ kind, at: placesOf(VALUE_COLUMNS[kind]) })).filter(
     ({ at }) => at[0] !== -1,
   );
@@ -63,7 +57,7 @@ function createRowReader({ delimiter, names }: Header): RowReader {
   let hasOddTime = false;
 
   function readRow(cells: string[], found: Finding[]): void {
-    const timeText = cells[time!] ?? '';
+    const timeText = cells[time] ?? '';
     const t = timeOf(timeText);
     // One more may be a stray delimiter. Beyond that, unquoted decimal commas have shifted the row.
     if (t && cells.length > names.length + 1) throw new FileProblem('csv-columns');

@@ -1,6 +1,6 @@
 import { isBackup } from '../backup/records';
 import type { PickedFile } from '../files';
-import { readBlock } from './blocks';
+import { readBlock } from './text/blocks';
 import { csvHeaderOf } from './csv';
 import { FileProblem, type Problem } from './problem';
 

@@ -1,8 +1,8 @@
 import type { Fix } from '../../journey/point';
 import { bareFix, type Finding, type FormatParser } from './finding';
-import { modeOfActivity } from './mode';
-import { numberOf, timeOf, utcOffsetMinOf } from './values';
-import { createXmlParser, type Attributes } from './xml';
+import { modeOfActivity } from './tracks/mode';
+import { numberOf, timeOf, utcOffsetMinOf } from './text/values';
+import { createXmlParser, type Attributes } from './text/xml';
 
 /** GPX 1.0 and 1.1. A point's details count wherever in it they stand, and in any order. */
 export function createGpxParser(): FormatParser {

@@ -3,8 +3,8 @@ import type { Marker } from '../../journey/journey';
 import { READING_KINDS } from '../../journey/reading';
 import { UNKNOWN_DEVICE, type Finding, type TrackLabel } from './finding';
 import { FileProblem } from './problem';
-import { headerSchema } from './schemas';
-import { numberOf, timeOf } from './values';
+import { headerSchema } from '../schemas';
+import { numberOf, timeOf } from './text/values';
 
 const { entries } = headerSchema;
 const isoTime = v.pipe(v.string(), v.transform(timeOf), entries.startedAt);

@@ -6,7 +6,7 @@ import type { Finding, FormatParser } from './finding';
 import { labelOf, pointOf, readingOf } from './json-parts';
 import { LIMITS } from './limits';
 import { FileProblem } from './problem';
-import { markerSchema } from './schemas';
+import { markerSchema } from '../schemas';
 
 const ELEMENT_END = '},\n';
 

@@ -2,7 +2,7 @@ import { DISTANCE_UNIT_M } from '../../journey/units';
 import { bareFix, type Finding } from './finding';
 import { LIMITS } from './limits';
 import { FileProblem } from './problem';
-import { numberOf, timeOf } from './values';
+import { numberOf, timeOf } from './text/values';
 
 /** A gx:Track lists its times, then its positions, then each other value, so it is held whole. */
 export interface KmlTrack {

@@ -1,8 +1,8 @@
 import type { Finding, FormatParser } from './finding';
 import { createKmlTrack, type KmlTrack } from './kml-track';
-import { modeOfActivity } from './mode';
-import { numberOf, timeOf, utcOffsetMinOf } from './values';
-import { createXmlParser, type Attributes } from './xml';
+import { modeOfActivity } from './tracks/mode';
+import { numberOf, timeOf, utcOffsetMinOf } from './text/values';
+import { createXmlParser, type Attributes } from './text/xml';
 
 const ACTIVITY_FIELD = /^(type|activity_?type|category|mode)$/i;
 const BLANK_PLACEMARK = { name: '', activity: '', firstTime: '', point: '', hasTrack: false };

@@ -1,5 +1,5 @@
 import { Unzip, UnzipInflate, UnzipPassThrough, type UnzipFile } from 'fflate';
-import { BLOCK_BYTES } from './blocks';
+import { BLOCK_BYTES } from './text/blocks';
 import { LIMITS } from './limits';
 import { FileProblem } from './problem';
 

@@ -1,7 +1,7 @@
 import type { Journey } from '../../journey/journey';
 import { Cancelled, stepOf, type Progress } from '../../time/progress';
 import type { PickedFile } from '../files';
-import { describeProblem, FileProblem, type Problem } from './problem';
+import { FileProblem, type Problem } from './problem';
 
 /** What became of one file. */
 export interface FileOutcome {
@@ -45,20 +45,4 @@ export async function takeEach(
     // The system clears its cache of a copy that stays, and its error would name the file.
     for (const file of files) await file.discard().catch(() => undefined);
   }
-}
-
-function counted(count: number, noun: string, fate: string): string {
-  if (count === 0) return '';
-  return count === 1 ? `1 ${noun} was ${fate}.` : `${count} ${noun}s were ${fate}.`;
-}
-
-/** For the user. A file that only failed gets one sentence. */
-export function describeOutcome(outcome: FileOutcome): string {
-  const sentences = [
-    counted(outcome.added.length, 'journey', 'added'),
-    counted(outcome.alreadyThere, 'journey', 'already there'),
-    counted(outcome.skippedPoints, 'point', 'skipped'),
-    outcome.problem && describeProblem(outcome.problem),
-  ];
-  return sentences.filter(Boolean).join(' ') || 'This file has no journeys in it.';
 }

@@ -31,7 +31,7 @@ export function ExchangeSection(): ReactNode {
         icon="archive-arrow-up-outline"
         title="Back up"
         detail={lastBackupAt === null ? 'No backup yet' : `Last on ${format.date(lastBackupAt)}`}
-        onPress={() => work.run('Backing up', backups.backUp)}
+        onPress={() => work.run('Backing up', backups.pack, (backup) => backup.share())}
       />
       <Intake kind="restore">
         {(begin) => (

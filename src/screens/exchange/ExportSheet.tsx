@@ -35,11 +35,12 @@ export function ExportSheet({ journeyIds, onClose }: Props): ReactNode {
   const exportSeveral = (): void =>
     work.run(
       'Exporting',
-      (progress) => exporter.shareSeveral(journeyIds, options, progress),
-      ({ leftOut }) => {
+      (progress) => exporter.packSeveral(journeyIds, options, progress),
+      async ({ share, leftOut }) => {
+        onClose();
+        await share();
         if (leftOut > 0)
           toast(`${counted(format, leftOut, 'journey')} left out: too short to hide the ends.`);
-        onClose();
       },
     );
 

@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
-import { Refusal } from '../../logbook/refusal';
 import { Cancelled } from '../../time/progress';
 import { useToast } from '../design/Toasts';
-import { explain } from '../wording/failures';
+import { explain, isForeseen } from '../wording/failures';
 import { useApp } from './app-context';
 
 /** Gives a function that sees an action through, and tells the user when it fails. */
@@ -13,7 +12,7 @@ export function useAttempt(): (action: Promise<unknown>) => void {
     (action) => {
       action.catch((error: unknown) => {
         if (error instanceof Cancelled) return;
-        if (!(error instanceof Refusal)) diagnostics.report(error);
+        if (!isForeseen(error)) diagnostics.report(error);
         toast(explain(error));
       });
     },

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { describeOutcome } from '../../../src/exchange/import/outcome';
 import { newHeader } from '../../../src/journey/journey';
 import { Cancelled, unwatched } from '../../../src/time/progress';
 import { addJourney } from '../../support/logbook';
@@ -60,9 +59,11 @@ test('restore adds what is missing and overwrites nothing', async () => {
   const [one, two] = await phone.stored();
   await phone.logbook.journeys.rename(one!.journey.id, 'Renamed');
   await phone.logbook.journeys.remove(two!.journey.id);
-  expect(describeOutcome(await phone.restore(backup))).toBe(
-    '1 journey was added. 2 journeys were already there.',
-  );
+  expect(await phone.restore(backup)).toMatchObject({
+    added: [{}],
+    alreadyThere: 2,
+    problem: null,
+  });
   expect((await phone.stored()).map(({ journey }) => journey.name)).toEqual([
     'Renamed',
     'Two',
@@ -142,7 +143,7 @@ test('Import takes the journeys of a backup, and Restore sends a track file to I
   const fresh = await newPhone();
   expect((await fresh.take(await (await phoneWithThree()).backUp())).added).toHaveLength(3);
   expect(fresh.logbook.settings.get().theme).toBe('auto');
-  expect(describeOutcome(await fresh.restore(gpx()))).toMatch(/choose Import/);
+  expect((await fresh.restore(gpx())).problem).toBe('not-backup');
 });
 
 test('a cancelled backup leaves no file and no date, and lets go of the journey', async () => {
@@ -166,5 +167,8 @@ test('a journey that is deleted during a backup is left out of it', async () => 
   const { id } = (await phone.stored())[2]!.journey;
   let removing: Promise<void> | undefined;
   const backup = await phone.backUp(() => void (removing ??= phone.logbook.journeys.remove(id)));
-  expect(describeOutcome(await (await newPhone()).restore(backup))).toBe('2 journeys were added.');
+  expect(await (await newPhone()).restore(backup)).toMatchObject({
+    added: [{}, {}],
+    problem: null,
+  });
 });

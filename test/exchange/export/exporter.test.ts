@@ -110,7 +110,7 @@ describe('nothing is left behind', () => {
     await expect(exporter.exportJourney(id, { format: 'kmz' }, progress)).rejects.toThrow(
       Cancelled,
     );
-    await expect(exporter.shareSeveral([id], GPX, progress)).rejects.toThrow(Cancelled);
+    await expect(exporter.packSeveral([id], GPX, progress)).rejects.toThrow(Cancelled);
     expect([filesOnDisk(), await logbook.exportFiles.all()]).toEqual([[], []]);
   });
 
@@ -165,7 +165,9 @@ describe('several journeys', () => {
     const { add, exporter, files, filesOnDisk, onExported } = await exportRig();
     const ids = [];
     for (const givenName of ['Zürich', 'zurich', '東京']) ids.push((await add({ givenName })).id);
-    expect(await exporter.shareSeveral(ids, { format: 'kmz' })).toEqual({ leftOut: 0 });
+    const { share, leftOut } = await exporter.packSeveral(ids, { format: 'kmz' });
+    expect(leftOut).toBe(0);
+    await share();
     const entries = Object.entries(unzipSync(readFileSync(files.shared[0].path)));
     const nameInside = (kmz) =>
       contentsOf(new TextDecoder().decode(unzipSync(kmz)['doc.kml']), 'name')[0];
@@ -183,8 +185,8 @@ describe('several journeys', () => {
     const long = await add({ points });
     const short = await add({ points: points.slice(0, 10) });
     const options = { ...GPX, endsHidden: true };
-    expect(await exporter.shareSeveral([short.id, long.id], options)).toEqual({ leftOut: 1 });
-    await expect(exporter.shareSeveral([short.id], options)).rejects.toMatchObject({
+    expect(await exporter.packSeveral([short.id, long.id], options)).toMatchObject({ leftOut: 1 });
+    await expect(exporter.packSeveral([short.id], options)).rejects.toMatchObject({
       reason: 'nothing-left',
     });
   });

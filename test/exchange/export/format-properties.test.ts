@@ -9,6 +9,7 @@ import { inTimeOrder, pageWithin, sampleCount } from '../../../src/journey/page'
 import { journeyOf, summarise } from '../../../src/journey/summary';
 import { anyPage } from '../../support/arbitrary-samples';
 import { T0 } from '../../support/samples';
+import { retimed } from '../retimed';
 import { csvRows, gpxPositions, kmlCoordinates } from './export-rig';
 
 const time = fc
@@ -19,8 +20,6 @@ const time = fc
   )
   .map((ms) => T0 + ms);
 const anyTimes = fc.array(time, { maxLength: 30, size: 'max' });
-const retimed = (samples, times) =>
-  samples.slice(0, times.length).map((each, index) => ({ ...each, t: times[index] }));
 /** Close enough in time for readings to compete for points. */
 const anySamples = fc
   .tuple(anyPage, anyTimes, anyTimes)

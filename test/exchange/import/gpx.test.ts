@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createGpxParser } from '../../../src/exchange/import/gpx';
-import { describeOutcome } from '../../../src/exchange/import/outcome';
 import { readGpxRecording } from '../../stand-ins/gpx-recording';
 import { at, leg, point } from '../../support/samples';
 import { gpx, iso, trk, trkpt, trkseg } from './documents';
@@ -24,7 +23,12 @@ test('each track becomes a journey with figures and place names, once', async ()
     { name: 'Portville to Highmoor', mode: 'car', source: 'internal' },
   ]);
   expect(added[1]!.distanceM).toBeCloseTo(15_000, -1);
-  expect(describeOutcome(await phone.take(file))).toBe('2 journeys were already there.');
+  expect(await phone.take(file)).toMatchObject({
+    added: [],
+    alreadyThere: 2,
+    skippedPoints: 0,
+    problem: null,
+  });
   expect(await phone.stored()).toHaveLength(2);
 });
 
@@ -84,7 +88,7 @@ test('points with no time, no position or a repeated time are counted as skipped
     trkpt(walk[5]!),
   ];
   const { outcome } = await imported(gpx(trk(trkseg(walk), ...bad)));
-  expect(describeOutcome(outcome)).toBe('1 journey was added. 6 points were skipped.');
+  expect(outcome).toMatchObject({ added: [{}], alreadyThere: 0, skippedPoints: 6, problem: null });
 });
 
 test('a segment boundary is a pause, which adds neither distance nor time', async () => {

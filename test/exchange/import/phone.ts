@@ -54,7 +54,7 @@ export async function newPhone(database = nodeDatabase()) {
     restore: async (content: string, progress?: Progress) =>
       (await backups.restore([fileOf(content)], progress))[0]!,
     async backUp(progress?: Progress) {
-      await backups.backUp(progress);
+      await (await backups.pack(progress)).share();
       return readFileSync(files.shared.at(-1)!.path, 'utf8');
     },
     exported: (id: string, write: (track: Track) => AsyncIterable<string>) =>

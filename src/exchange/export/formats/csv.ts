@@ -2,10 +2,9 @@ import type { TrackPoint } from '../../../journey/point';
 import { READING_RULES, type ReadingKind, type SensorReading } from '../../../journey/reading';
 import { roundTo } from '../../../journey/rounding';
 import type { Track } from '../../../journey/track';
+import { POINT_COLUMNS, VALUE_COLUMNS } from '../../csv-columns';
 import { createIsoTime, decimal, degrees } from './notation';
 import { rowsOf, type Row } from './rows';
-
-const POINT_COLUMNS = ['lat', 'lon', 'alt_m', 'speed_ms', 'heading', 'accuracy_m', 'sats'];
 
 interface Sensor {
   columns: string[];
@@ -24,11 +23,11 @@ function magnitudeAndAxes(reading: SensorReading): string {
 }
 
 const SENSORS: Record<ReadingKind, Sensor> = {
-  hr: { columns: ['hr'], cells: oneValue },
-  bp: { columns: ['bp', 'bp_dia', 'bp_pulse'], cells: threeValues },
-  temp: { columns: ['temp'], cells: oneValue },
-  spo2: { columns: ['spo2', 'spo2_pulse'], cells: twoValues },
-  accel: { columns: ['accel', 'accel_x', 'accel_y', 'accel_z'], cells: magnitudeAndAxes },
+  hr: { columns: VALUE_COLUMNS.hr, cells: oneValue },
+  bp: { columns: VALUE_COLUMNS.bp, cells: threeValues },
+  temp: { columns: VALUE_COLUMNS.temp, cells: oneValue },
+  spo2: { columns: VALUE_COLUMNS.spo2, cells: twoValues },
+  accel: { columns: ['accel', ...VALUE_COLUMNS.accel], cells: magnitudeAndAxes },
 };
 
 function pointCells(point: TrackPoint): string {

@@ -6,7 +6,7 @@ import { clipSpans, within, type Span } from '../../../journey/span';
 import { createStatistics } from '../../../journey/statistics';
 import { journeyOf } from '../../../journey/summary';
 import type { Track } from '../../../journey/track';
-import { ExportRefusal } from '../export-refusal';
+import { ExportFailure } from '../../export-failure';
 import { possibleEnds } from './ends';
 import { shownSpans } from './shown-spans';
 import { inZones, secretHash, zoneCentre } from './zone';
@@ -51,7 +51,7 @@ async function withoutEnds(track: Track, secret: string): Promise<Track> {
   const { journey, markers } = track;
   const zones = (await possibleEnds(track)).map((end) => zoneCentre(end, secret));
   const shown = await shownSpans(track, zones);
-  if (shown.length === 0) throw new ExportRefusal('nothing-left');
+  if (shown.length === 0) throw new ExportFailure('nothing-left');
   const anonymous = createAnonymiser();
   // A fresh header has no places and no given name, which may be an address in any spelling.
   const header = newHeader({

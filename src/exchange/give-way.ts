@@ -1,4 +1,4 @@
-import type { Logbook } from '../../logbook/logbook';
+import type { Logbook } from '../logbook/logbook';
 
 /**
  * Lets fixes, taps and the recording's writes through. Reading a file does not, as the phone does

@@ -1,10 +1,10 @@
-import type { Marker } from '../../journey/journey';
-import type { Draft } from '../../logbook/drafts';
+import type { Marker } from '../../../journey/journey';
+import type { Draft } from '../../../logbook/drafts';
 import { createDraftTrack, type WrittenTrack } from './draft-track';
-import type { Finding } from './finding';
-import { LIMITS } from './limits';
-import { FileProblem } from './problem';
-import { isRealTime } from './values';
+import type { Finding } from '../finding';
+import { LIMITS } from '../limits';
+import { FileProblem } from '../problem';
+import { isRealTime } from '../text/values';
 
 /** A file that has been read to its end. */
 export interface Contents {

@@ -1,5 +1,5 @@
-import { LIMITS } from './limits';
-import { FileProblem } from './problem';
+import { LIMITS } from '../limits';
+import { FileProblem } from '../problem';
 
 interface LineSplitter {
   /** Gives the lines that this block completed. A CR LF may leave an empty one between them. */

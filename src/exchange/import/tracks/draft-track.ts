@@ -1,12 +1,12 @@
-import { emptyPage, sampleCount } from '../../journey/page';
-import { toTrackPoint, type Fix, type Source } from '../../journey/point';
-import { toReading, type SensorReading } from '../../journey/reading';
-import type { Span } from '../../journey/span';
-import type { Draft } from '../../logbook/drafts';
-import { UNKNOWN_DEVICE, type TrackLabel } from './finding';
-import { LIMITS } from './limits';
-import { FileProblem } from './problem';
-import { isRealTime } from './values';
+import { emptyPage, sampleCount } from '../../../journey/page';
+import { toTrackPoint, type Fix, type Source } from '../../../journey/point';
+import { toReading, type SensorReading } from '../../../journey/reading';
+import type { Span } from '../../../journey/span';
+import type { Draft } from '../../../logbook/drafts';
+import { UNKNOWN_DEVICE, type TrackLabel } from '../finding';
+import { LIMITS } from '../limits';
+import { FileProblem } from '../problem';
+import { isRealTime } from '../text/values';
 
 export const SAMPLES_PER_WRITE = 2000;
 

@@ -1,4 +1,4 @@
-import type { Mode, Totals } from '../../journey/journey';
+import type { Mode, Totals } from '../../../journey/journey';
 
 /** The first match counts, so that a motorcycle is no cycle and a motor boat no car. */
 const ACTIVITIES: [Mode, RegExp][] = [

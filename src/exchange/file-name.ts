@@ -1,12 +1,18 @@
 import removeAccents from 'remove-accents';
-import type { Journey } from '../../journey/journey';
-import { localDate } from '../../journey/name';
+import type { Journey } from '../journey/journey';
+import { localDate } from '../journey/name';
+import type { Clock } from '../time/clock';
 
 /** At four bytes each, a name stays under the 255 bytes that file systems allow. */
 const MOST_CHARACTERS = 50;
 
-export function isoDay(t: number, utcOffsetMin: number): string {
+function isoDay(t: number, utcOffsetMin: number): string {
   return localDate(t, utcOffsetMin).toISOString().split('T')[0]!;
+}
+
+/** For the name of a file that is of no one journey. */
+export function today(clock: Pick<Clock, 'now' | 'utcOffsetMin'>): string {
+  return isoDay(clock.now(), clock.utcOffsetMin(clock.now()));
 }
 
 function stemOf(journey: Journey, words: string[] | null): string {

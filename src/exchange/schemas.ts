@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MODES } from '../../journey/journey';
+import { MODES } from '../journey/journey';
 
 const between = (least: number, greatest: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.minValue(least), v.maxValue(greatest));

@@ -1,6 +1,6 @@
-import type { Progress } from '../../time/progress';
-import type { PickedFile } from '../files';
-import { FileProblem } from './problem';
+import type { Progress } from '../../../time/progress';
+import type { PickedFile } from '../../files';
+import { FileProblem } from '../problem';
 
 /** Little enough to parse between two fixes of a fast receiver. */
 export const BLOCK_BYTES = 64 * 1024;

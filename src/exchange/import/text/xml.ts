@@ -1,7 +1,7 @@
 import { decode, Parser } from 'saxen';
-import type { Finding, FormatParser } from './finding';
-import { LIMITS } from './limits';
-import { FileProblem } from './problem';
+import type { Finding, FormatParser } from '../finding';
+import { LIMITS } from '../limits';
+import { FileProblem } from '../problem';
 
 export type Attributes = () => Record<string, string>;
 
