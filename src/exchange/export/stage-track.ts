@@ -23,14 +23,15 @@ interface Job {
 
 function watched(track: Track, passes: number, progress: Progress): Track {
   const span = spanOf(track.journey);
-  let pass = 0;
+  let passesDone = 0;
   async function* pages(): AsyncGenerator<Page> {
-    const passProgress = stepOf(progress, pass++, passes);
+    const passProgress = stepOf(progress, Math.min(passesDone, passes - 1), passes);
     passProgress(0);
     for await (const page of track.pages()) {
       yield page;
       passProgress(fractionOf(span, lastTimeOf(page)));
     }
+    passesDone++;
   }
   return { ...track, pages };
 }

@@ -12,6 +12,7 @@ export function createGpxParser(): FormatParser {
   let fix: Fix | null = null;
   let hr: number | null = null;
   let pointName = '';
+  let gapFollows = false;
 
   function open(name: string, attributes: Attributes): void {
     if (name === 'trkpt' || name === 'wpt') {
@@ -67,6 +68,12 @@ export function createGpxParser(): FormatParser {
     }
   }
 
+  /** Our own files say where only the signal was lost. That is no pause, so the segment goes on. */
+  function closeSegment(): void {
+    if (!gapFollows) found.push({ is: 'segment-end' });
+    gapFollows = false;
+  }
+
   function closeTrack(): void {
     const label = {
       name: track.name || fileTitle || null,
@@ -78,7 +85,8 @@ export function createGpxParser(): FormatParser {
 
   function close(name: string, text: string, parent: string | undefined): void {
     if (fix) closeInPoint(fix, name, text);
-    else if (name === 'trkseg') found.push({ is: 'segment-end' });
+    else if (name === 'gapfollows') gapFollows = true;
+    else if (name === 'trkseg') closeSegment();
     else if (name === 'trk') closeTrack();
     else if (name === 'rte') found.push({ is: 'untimed-route' });
     else if (name === 'type' && parent === 'trk') track.activity = text;

@@ -19,20 +19,24 @@ interface Column {
   count: () => number;
 }
 
+const VALUES_PER_BLOCK = 1024;
+
+/** It grows a block at a time, so it is never copied and has no room to spare. */
 function createColumn(): Column {
-  let values = new Float64Array(64);
+  const blocks: Float64Array[] = [];
   let count = 0;
+  const blockOf = (index: number): Float64Array =>
+    (blocks[Math.floor(index / VALUES_PER_BLOCK)] ??= new Float64Array(VALUES_PER_BLOCK));
   return {
     add(value) {
       if (count === LIMITS.kmlTrackPoints) throw new FileProblem('too-many-points');
-      if (count === values.length) {
-        const full = values;
-        values = new Float64Array(Math.ceil(count * 1.5));
-        values.set(full);
-      }
-      values[count++] = value ?? NaN;
+      blockOf(count)[count % VALUES_PER_BLOCK] = value ?? NaN;
+      count++;
     },
-    at: (index) => (Number.isNaN(values[index]) ? null : values[index]!),
+    at(index) {
+      const value = blockOf(index)[index % VALUES_PER_BLOCK]!;
+      return Number.isNaN(value) ? null : value;
+    },
     count: () => count,
   };
 }

@@ -158,6 +158,19 @@ test.each([
   expect(kmlCoordinates(kmz)[0][0]).toEqual([11, 48, 1500]);
 });
 
+test('a flight keeps its altitude in KML through points that have none', async () => {
+  const altitudes = [null, 1500, null, 1510, null];
+  const points = leg({ seconds: 4, speedMs: 50, each: (second) => ({ altM: altitudes[second] }) });
+  const { kmz } = await exported({ mode: 'plane', points });
+  expect(kmlCoordinates(kmz)[0].map(([, , altM]) => altM)).toEqual([1500, 1500, 1500, 1510, 1510]);
+});
+
+test('a flight with no altitude at all lies on the ground in KML', async () => {
+  const points = leg({ seconds: 4, speedMs: 50, each: () => ({ altM: null }) });
+  const { kmz } = await exported({ mode: 'plane', points });
+  expect(contentsOf(kmz, 'altitudeMode')).toEqual(['clampToGround']);
+});
+
 test('markers are waypoints, placemarks in their own folder, and a list in JSON', async () => {
   const markers = [
     { t: at(0), lat: 48, lon: 11, name: 'Fish & <chips>' },

@@ -8,17 +8,18 @@ const END = at(3600);
 const t = fc.integer({ min: T0, max: END });
 const text = fc.string({ unit: 'binary', maxLength: 12 });
 
-/** Up to `most` of the samples, moved to times inside the journey. */
-const during = <Sample>(samples: fc.Arbitrary<Sample[]>, most: number) =>
-  fc.tuple(samples, fc.array(t, { maxLength: most })).map((pair) => retimed(...pair));
+const times = fc.array(t, { maxLength: 30 });
+const anyMarks = fc.array(fc.record({ t, name: fc.option(text) }), { maxLength: 3 });
 
-const anyPoints = anyPage.map(({ points }) => points);
-const anyReadings = anyPage.map(({ readings }) => readings);
-const anyMarkers = fc
-  .tuple(during(anyPoints, 3), fc.array(text, { maxLength: 3 }))
-  .map(([points, names]) =>
-    points.map(({ t, lat, lon }, index) => ({ t, lat, lon, name: names[index] ?? null })),
-  );
+const anySamples = fc
+  .tuple(anyPage, times, times, anyMarks)
+  .map(([{ points, readings }, pointTimes, readingTimes, marks]) => ({
+    points: retimed(points, pointTimes),
+    readings: retimed(readings, readingTimes),
+    markers: points
+      .slice(0, marks.length)
+      .map(({ lat, lon }, index) => ({ lat, lon, ...marks[index]! })),
+  }));
 
 const anyPauses = fc
   .uniqueArray(t, { maxLength: 6 })
@@ -28,8 +29,7 @@ const anyPauses = fc
       .flatMap((to, index) => (index % 2 ? [{ from: times[index - 1]!, to }] : [])),
   );
 
-/** What `addJourney` takes. */
-export const anyJourney = fc.record({
+const anyHeader = fc.record({
   givenName: fc.option(text),
   mode: fc.constantFrom(...MODES),
   state: fc.constantFrom('saved', 'interrupted'),
@@ -38,7 +38,9 @@ export const anyJourney = fc.record({
   utcOffsetMin: fc.integer({ min: -720, max: 840 }),
   pauses: anyPauses,
   startPlace: fc.option(text),
-  points: during(anyPoints, 30),
-  readings: during(anyReadings, 30),
-  markers: anyMarkers,
 });
+
+/** What `addJourney` takes. */
+export const anyJourney = fc
+  .tuple(anyHeader, anySamples)
+  .map(([header, samples]) => ({ ...header, ...samples }));

@@ -94,6 +94,17 @@ test.each(MODES)('GPX carries the name, the markers and the mode %s', async (mod
   expect(await imported(text)).toMatchObject([{ journey: { mode, name: 'A&B ⛵' }, markers }]);
 });
 
+test('GPX keeps the distance across a lost signal, and adds none across a pause', async () => {
+  const drive = leg({ seconds: 500, speedMs: 10 });
+  const { text } = await exported(writeGpx, {
+    points: [...drive.slice(0, 101), ...drive.slice(200, 301), ...drive.slice(400)],
+    pauses: [{ from: at(300), to: at(400) }],
+  });
+  const [{ journey }] = await imported(text);
+  expect(journey.pauses).toEqual([{ from: at(300), to: at(400) }]);
+  expect(journey.distanceM).toBeCloseTo(4000, 0);
+});
+
 test('our KML has no times', async () => {
   const { phone, text } = await exported(writeKml);
   expect((await phone.take(text)).problem).toBe('no-times');

@@ -9,7 +9,7 @@ import { writeKml } from './kml';
 interface Format {
   mimeType: string;
   write: (track: Track) => TextStream;
-  /** How many times `write` reads the track. */
+  /** How many times `write` reads the track to its end. */
   passes: number;
   /** For a format that is an archive, the name of the text inside it. */
   zippedAs?: string;

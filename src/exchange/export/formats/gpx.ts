@@ -1,7 +1,7 @@
 import type { Position } from '../../../journey/geodesy';
 import type { TrackPoint } from '../../../journey/point';
 import type { SensorReading } from '../../../journey/reading';
-import { startsSegment } from '../../../journey/segments';
+import { pausedBetween, startsSegment } from '../../../journey/segments';
 import type { Track } from '../../../journey/track';
 import { createIsoTime, decimal, degrees } from './notation';
 import { REACH_MS, rowsOf, type Row } from './rows';
@@ -9,6 +9,9 @@ import { nameElement, XML_DECLARATION } from './xml';
 
 const GPX = 'http://www.topografix.com/GPX/1/1';
 const GARMIN = 'http://www.garmin.com/xmlschemas/TrackPointExtension/v2';
+/** Ends a segment that a lost signal cut off. Without it, import would take the gap for a pause. */
+const GAP_FOLLOWS =
+  '<extensions><trip:gapFollows xmlns:trip="urn:trip-recording:gpx"/></extensions>';
 
 /** The schema has no longitude 180, only -180. */
 function positionAttributes({ lat, lon }: Position): string {
@@ -40,7 +43,8 @@ export async function* writeGpx({ journey, markers, pages }: Track): AsyncGenera
 
   function segmentBorder(t: number): string {
     if (previousT === null) return '<trkseg>\n';
-    return startsSegment(journey.pauses, previousT, t) ? '</trkseg>\n<trkseg>\n' : '';
+    if (!startsSegment(journey.pauses, previousT, t)) return '';
+    return `${pausedBetween(journey.pauses, previousT, t) ? '' : GAP_FOLLOWS}</trkseg>\n<trkseg>\n`;
   }
 
   function line({ t, point, hr }: Row): string {

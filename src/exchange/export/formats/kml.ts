@@ -21,9 +21,20 @@ function markerPlacemark(marker: Marker): string {
   return `<Placemark>${nameElement(marker.name)}${when}${where}</Placemark>\n`;
 }
 
+async function firstAltitudeM({ pages }: Track): Promise<number | null> {
+  for await (const { points } of pages()) {
+    const first = points.find(({ altM }) => altM !== null);
+    if (first) return first.altM;
+  }
+  return null;
+}
+
 /** A line needs two points, so each point is written once it is known whether the next joins it. */
-async function* geometries({ journey, pages }: Track): AsyncGenerator<string> {
-  const inTheAir = journey.mode === 'plane';
+async function* geometries(track: Track): AsyncGenerator<string> {
+  const { journey, pages } = track;
+  // Viewers draw a point with no altitude at sea level, so a flight keeps the last one known.
+  let flightAltM = journey.mode === 'plane' ? await firstAltitudeM(track) : null;
+  const inTheAir = flightAltM !== null;
   const altitudeMode = `<altitudeMode>${inTheAir ? 'absolute' : 'clampToGround'}</altitudeMode>`;
   const lineStart = `<LineString><tessellate>${inTheAir ? 0 : 1}</tessellate>${altitudeMode}<coordinates>`;
   let held: TrackPoint | null = null;
@@ -33,7 +44,8 @@ async function* geometries({ journey, pages }: Track): AsyncGenerator<string> {
     const point = held;
     held = next;
     if (point === null) return '';
-    const text = coordinate(point, point.altM);
+    if (inTheAir) flightAltM = point.altM ?? flightAltM;
+    const text = coordinate(point, flightAltM ?? point.altM);
     const continues = inLine;
     inLine = next !== null && !startsSegment(journey.pauses, point.t, next.t);
     if (inLine) return continues ? text + '\n' : `${lineStart}${text}\n`;
