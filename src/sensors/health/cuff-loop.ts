@@ -6,6 +6,7 @@ import { createCuffTimer } from './cuff-timer';
 
 const MOST_FAILURES_IN_A_ROW = 3;
 const REMINDER_PERIOD_MS = 15 * 60_000;
+const REMINDER_SHOWN_MS = 60_000;
 
 /** `stopped` is by the user, in the app or on the unit. */
 type CuffLoopEnd = 'stopped' | 'over-pressure' | 'failures' | 'link-lost';
@@ -20,18 +21,15 @@ export interface CuffLoopState {
   asking: boolean;
   /** Why the loop ended early. It is kept until the next start, or the end of the recording. */
   endedBy: CuffLoopEnd | null;
-  /** The wearer is to be reminded to rest the arm. */
+  /** The wearer is to be reminded to rest the arm. It ends by itself. */
   reminding: boolean;
 }
 
 export interface CuffLoop {
   state: Live<CuffLoopState>;
-  /** Answers the question. A yes is a `start`. */
+  /** The wearer's answer. Only a yes starts the loop, for the recording under way or the next. */
   consent: (given: boolean) => void;
-  /** Only on the wearer's yes. It covers the recording under way, or else the next. */
-  start: () => void;
   stop: () => void;
-  dismissReminder: () => void;
   close: () => void;
 }
 
@@ -40,6 +38,15 @@ interface Surroundings {
   clock: Clock;
   recording: Live<'idle' | 'running' | 'paused'>;
   inFront: Live<boolean>;
+}
+
+function remindRegularly(clock: Clock, show: (reminding: boolean) => void): Cancel {
+  let cancelHiding: Cancel | undefined;
+  const cancelShowing = clock.every(REMINDER_PERIOD_MS, () => {
+    cancelHiding = clock.after(REMINDER_SHOWN_MS, () => show(false));
+    show(true);
+  });
+  return cancelAll([cancelShowing, () => cancelHiding?.()]);
 }
 
 /** Says whether a cuff may inflate at all; the cuff timer says when. */
@@ -67,9 +74,7 @@ export function createCuffLoop({ accessories, clock, recording, inFront }: Surro
 
   function update(changes?: Partial<CuffLoopState>): void {
     timer.drive(mayRun() ? accessories.cuff.get() : null);
-    if (mayRun()) {
-      cancelReminders ??= clock.every(REMINDER_PERIOD_MS, () => update({ reminding: true }));
-    }
+    if (mayRun()) cancelReminders ??= remindRegularly(clock, (reminding) => update({ reminding }));
     patchLive(state, { ...changes, phase: phaseNow() });
   }
 
@@ -122,10 +127,8 @@ export function createCuffLoop({ accessories, clock, recording, inFront }: Surro
 
   return {
     state,
-    start,
     consent: (given) => (given ? start() : update({ asking: false })),
     stop: () => end('stopped'),
-    dismissReminder: () => update({ reminding: false }),
     close() {
       unsubscribe();
       cancelReports?.();

@@ -30,12 +30,16 @@ export function createCuffTimer(clock: Clock, { onStarted, onEnded }: RunListene
   let run: 'none' | 'requested' | 'under-way' = 'none';
   let startedAt = -Infinity;
   let progressedAt = -Infinity;
-  /** On the monotonic clock, so that a step forward of the wall clock cannot cut a rest short. */
-  let restingSince = -Infinity;
+  /** On the monotonic clock, so that a step forward of the wall clock cannot hasten a run. */
+  let earliestStart = -Infinity;
   let wasSqueezing = false;
   let cancelNext: Cancel | undefined;
 
-  const restLeftMs = (): number => restingSince + LEAST_REST_MS - clock.monotonicMs();
+  const waitLeftMs = (): number => earliestStart - clock.monotonicMs();
+
+  function holdOff(ms: number): void {
+    earliestStart = Math.max(earliestStart, clock.monotonicMs() + ms);
+  }
 
   function at(time: number, act: () => void): void {
     cancelNext = clock.after(Math.max(0, time - clock.steadyNow()), act);
@@ -46,12 +50,13 @@ export function createCuffTimer(clock: Clock, { onStarted, onEnded }: RunListene
     if (run !== 'none') {
       at(Math.min(startedAt + LONGEST_RUN_MS, progressedAt + LONGEST_SILENCE_MS), giveUp);
     } else if (driven && driven.status.get()?.phase !== 'initialising') {
-      at(Math.max(startedAt + PERIOD_MS, clock.steadyNow() + restLeftMs()), startRun);
+      at(clock.steadyNow() + waitLeftMs(), startRun);
     }
   }
 
   function startRun(): void {
-    if (restLeftMs() > 0) return planNext();
+    if (waitLeftMs() > 0) return planNext();
+    holdOff(PERIOD_MS);
     run = 'requested';
     startedAt = progressedAt = clock.steadyNow();
     planNext();
@@ -61,7 +66,7 @@ export function createCuffTimer(clock: Clock, { onStarted, onEnded }: RunListene
 
   function beginRest(): void {
     run = 'none';
-    restingSince = clock.monotonicMs();
+    holdOff(LEAST_REST_MS);
   }
 
   function giveUp(): void {
@@ -86,7 +91,7 @@ export function createCuffTimer(clock: Clock, { onStarted, onEnded }: RunListene
     },
     hear({ phase, pressureMmHg }) {
       const squeezing = phase === 'measuring' || pressureMmHg >= DEFLATED_MMHG;
-      if (squeezing || wasSqueezing) restingSince = clock.monotonicMs();
+      if (squeezing || wasSqueezing) holdOff(LEAST_REST_MS);
       wasSqueezing = squeezing;
       if (run !== 'none' && phase === 'measuring') {
         run = 'under-way';

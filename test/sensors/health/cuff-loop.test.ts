@@ -94,7 +94,7 @@ describe('the loop ends', () => {
     expect(loop.state.get()).toMatchObject({ phase: 'off', endedBy });
     expect([timesOf(START).length, sent().at(-1)]).toEqual([runs, STOP]);
     Object.assign(cuff, { outcome: CUFF_RESULT.finished, silent: false });
-    loop.start();
+    loop.consent(true);
     wait(100);
     expect(loop.state.get()).toMatchObject({ phase: 'resting', endedBy: null });
     expect(timesOf(START).slice(runs)).toEqual([600, 660]);
@@ -135,23 +135,30 @@ describe('a run that the link was lost in', () => {
     wait(55);
     monitor.power.set(true);
     wait(11);
-    loop.start();
+    loop.consent(true);
     wait(60);
     expect(timesOf(START)[1]).toBeGreaterThanOrEqual(90);
   });
 });
 
-test('the wearer is reminded every 15 minutes, however often the loop is held', () => {
-  const { loop, inFront, wait } = looping();
-  for (let round = 0; round < 2; round++) {
-    wait(899);
-    [false, true].forEach(inFront.set);
+describe('the reminder to rest the arm', () => {
+  test('shows for a minute in every 15, however often the loop is held', () => {
+    const { loop, inFront, wait } = looping();
+    const minutes = [];
+    for (let halfMinutes = 1; halfMinutes <= 70; halfMinutes++) {
+      [false, true].forEach(inFront.set);
+      wait(30);
+      if (loop.state.get().reminding) minutes.push(halfMinutes / 2);
+    }
+    expect(minutes).toEqual([15, 15.5, 30, 30.5]);
+  });
+
+  test('ends with the loop', () => {
+    const { loop, wait } = looping();
+    wait(900);
+    loop.stop();
     expect(loop.state.get().reminding).toBe(false);
-    wait(1);
-    expect(loop.state.get().reminding).toBe(true);
-    loop.dismissReminder();
-  }
-  loop.stop();
-  wait(900);
-  expect(loop.state.get().reminding).toBe(false);
+    wait(900);
+    expect(loop.state.get().reminding).toBe(false);
+  });
 });

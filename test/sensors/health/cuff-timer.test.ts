@@ -47,12 +47,23 @@ describe('the pace', () => {
     expect(timesOf(START)).toEqual([0, 640, 700]);
   });
 
+  test.each([
+    ['the rest', { runMs: 50_000 }, 80],
+    ['the minute', { runMs: 10_000 }, 60],
+  ])('keeps %s whole when the wall clock steps forward', (_, behaviour, nextStart) => {
+    const { time, timesOf, wait } = looping(behaviour);
+    wait(55);
+    time.stepWallClock(3_600_000);
+    wait(40);
+    expect(timesOf(START)).toEqual([0, nextStart]);
+  });
+
   test('waits while the unit is initialising', () => {
     const { loop, cuff, recording, sent, timesOf, wait } = withMonitor();
     cuff.result = CUFF_RESULT.initialising;
     wait(1);
     recording.set('running');
-    loop.start();
+    loop.consent(true);
     wait(99);
     expect(sent()).toEqual([]);
     cuff.result = CUFF_RESULT.ready;
@@ -63,8 +74,12 @@ describe('the pace', () => {
   test('holds whatever the user, the link and the timers do', () => {
     const acts = fc.constantFrom(
       ({ loop }) => loop.stop(),
-      ({ loop, recording, inFront }) => [recording.set('running'), inFront.set(true), loop.start()],
-      ({ loop }) => [loop.stop(), loop.start()],
+      ({ loop, recording, inFront }) => [
+        recording.set('running'),
+        inFront.set(true),
+        loop.consent(true),
+      ],
+      ({ loop }) => [loop.stop(), loop.consent(true)],
       ({ recording }) => recording.set('paused'),
       ({ recording }) => recording.set('idle'),
       ({ inFront }) => inFront.set(!inFront.get()),
