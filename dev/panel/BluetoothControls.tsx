@@ -12,6 +12,8 @@ export function BluetoothControls({
       <legend>Bluetooth</legend>
       <Switch label="Bluetooth off" live={radio.power} on={false} off={true} />
       <Switch label="Bluetooth denied" live={radio.permitted} on={false} off={true} />
+      <Switch label="Scan needs location" live={radio.location} on={false} off={true} />
+      <Switch label="In a crowd" live={radio.crowded} on={true} off={false} />
       {Object.values(peripherals).map(({ label, power }) => (
         <Switch key={label} label={label} live={power} on={true} off={false} />
       ))}

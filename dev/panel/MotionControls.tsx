@@ -33,6 +33,11 @@ export function MotionControls({ controls }: Pick<SimulatedAccelerometer, 'contr
         checked={now.shaking}
         onChange={(shaking) => patchLive(controls, { shaking })}
       />
+      <Tick
+        label="No accelerometer"
+        checked={!now.available}
+        onChange={(missing) => patchLive(controls, { available: !missing })}
+      />
     </fieldset>
   );
 }

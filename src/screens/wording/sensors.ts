@@ -12,6 +12,14 @@ export const KIND_ICONS: Record<DeviceKind, IconName> = {
   spo2: 'water-percent',
 };
 
+export const KIND_LABELS: Record<DeviceKind, string> = {
+  gps: 'GPS',
+  hr: 'Heart rate',
+  bp: 'Blood pressure',
+  temp: 'Thermometer',
+  spo2: 'Oximeter',
+};
+
 export const HEALTH_LABELS: Record<HealthKind, string> = {
   hr: 'Heart rate',
   spo2: 'SpO₂',

@@ -1,4 +1,4 @@
-import type { Radio } from '../../../src/sensors/bluetooth/radio';
+import { standardUuid, type Advertisement, type Radio } from '../../../src/sensors/bluetooth/radio';
 import { cancelAll, type Cancel } from '../../../src/time/feed';
 import { createLive, type WritableLive } from '../../../src/time/live';
 import type { WorldTime } from '../virtual-time';
@@ -7,31 +7,49 @@ import { onEveryBeat, type Peripheral } from './peripheral';
 const ADVERTISING_PERIOD_MS = 250;
 const CONNECT_TIMEOUT_MS = 8000;
 
+const STRANGERS: Omit<Advertisement, 'id'>[] = [
+  { name: null, services: [] },
+  { name: null, services: [standardUuid('fe9f')] },
+  { name: 'Earbuds', services: [] },
+  { name: '[TV] The big one in the upstairs living room (55 inch)', services: [] },
+];
+const CROWD = Array.from({ length: 10 }, () => STRANGERS)
+  .flat()
+  .map((stranger, index) => ({ ...stranger, id: `simulated-stranger-${index}` }));
+
 export interface SimulatedRadio extends Radio {
   power: WritableLive<boolean>;
   /** What the user answers when next asked. */
   permitted: WritableLive<boolean>;
+  /** Android scans only while this is on. */
+  location: WritableLive<boolean>;
+  /** Adds other people's devices, which take no connection. */
+  crowded: WritableLive<boolean>;
   timesAsked: () => number;
 }
 
 export function createSimulatedRadio(world: WorldTime, peripherals: Peripheral[]): SimulatedRadio {
   const power = createLive(true);
   const permitted = createLive(true);
+  const location = createLive(true);
+  const crowded = createLive(false);
   let timesAsked = 0;
 
-  const onAdvertisement = (hear: (peripheral: Peripheral) => void): Cancel =>
+  const onAdvertising = (hear: (free: Peripheral[]) => void): Cancel =>
     onEveryBeat(
       world,
       () => ADVERTISING_PERIOD_MS,
       () => {
         if (!power.get()) return;
-        peripherals.filter((other) => other.power.get() && !other.connected.get()).forEach(hear);
+        hear(peripherals.filter((other) => other.power.get() && !other.connected.get()));
       },
     );
 
   return {
     power,
     permitted,
+    location,
+    crowded,
     timesAsked: () => timesAsked,
 
     watch(onState) {
@@ -49,11 +67,19 @@ export function createSimulatedRadio(world: WorldTime, peripherals: Peripheral[]
       return cancel;
     },
 
-    scan: (onFound) =>
-      onAdvertisement(({ id, name, advertised }) => onFound({ id, name, services: advertised })),
+    scan(onFound, onFailed) {
+      if (!location.get()) return world.after(0, () => onFailed('location-off'));
+      return onAdvertising((free) => {
+        if (crowded.get()) CROWD.forEach((stranger) => onFound(stranger));
+        free.forEach(({ id, name, advertised }) => onFound({ id, name, services: advertised }));
+      });
+    },
 
     connect(id, { onOpen, onLost }) {
-      const cancels = [onAdvertisement(open), world.after(CONNECT_TIMEOUT_MS, lose)];
+      const cancels = [
+        onAdvertising((free) => free.forEach(open)),
+        world.after(CONNECT_TIMEOUT_MS, lose),
+      ];
       const end = (): void => cancelAll(cancels.splice(0))();
 
       function lose(): void {

@@ -1,0 +1,30 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { DeviceList } from '../../sensors/bluetooth/accessories';
+import { cancelAll } from '../../time/feed';
+import { useApp } from '../state/app-context';
+import { arrange, type Place } from './arrangement';
+
+interface Scan extends DeviceList {
+  places: Place[];
+}
+
+const scanOf = (devices: DeviceList, before?: Scan): Scan => ({
+  ...devices,
+  places: arrange(devices.list, before?.places),
+});
+
+/** Scans and follows the devices while the screen has the focus, and does nothing otherwise. */
+export function useScan(): Scan {
+  const { devices, scan, stopScan } = useApp().accessories;
+  const [shown, setShown] = useState(() => scanOf(devices.get()));
+  useFocusEffect(
+    useCallback(() => {
+      scan();
+      setShown(scanOf(devices.get()));
+      const unsubscribe = devices.subscribe((now) => setShown((before) => scanOf(now, before)));
+      return cancelAll([unsubscribe, stopScan]);
+    }, [devices, scan, stopScan]),
+  );
+  return shown;
+}
