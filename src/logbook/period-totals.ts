@@ -1,17 +1,6 @@
-import type { Mode } from '../journey/journey';
+import type { Period } from '../journey/periods';
+import type { PeriodTotal } from '../journey/tally';
 import type { Database } from './sql/database';
-
-export const PERIODS = ['week', 'month', 'year'] as const;
-export type Period = (typeof PERIODS)[number];
-
-export interface PeriodTotal {
-  /** The period's first day, as YYYY-MM-DD. A journey counts on the local day that it started. */
-  firstDay: string;
-  mode: Mode;
-  count: number;
-  distanceM: number;
-  durationS: number;
-}
 
 /** A row for each period and mode that has a journey, oldest first. */
 export type PeriodTotals = (period: Period) => Promise<PeriodTotal[]>;
@@ -27,7 +16,8 @@ export function createPeriodTotals(database: Database): PeriodTotals {
   return (period) =>
     database.read<PeriodTotal>(
       `SELECT date(local_start_s, 'unixepoch', ${TO_FIRST_DAY[period]}) AS firstDay, mode,
-         count(*) AS count, total(distance_m) AS distanceM, total(duration_s) AS durationS
+         count(*) AS count, total(distance_m) AS distanceM, total(duration_s) AS durationS,
+         min(started_at) AS firstStartedAt, max(started_at) AS lastStartedAt
        FROM journey WHERE key NOT IN (SELECT key FROM journey WHERE state = 'recording')
        GROUP BY firstDay, mode ORDER BY firstDay`,
     );

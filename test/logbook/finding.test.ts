@@ -1,4 +1,8 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { localDate } from '../../src/journey/name';
+import { periodNumberAt, PERIODS, periodSpan } from '../../src/journey/periods';
+import { byPeriodNumber, startsOf } from '../../src/journey/tally';
 import type { ListQuery } from '../../src/logbook/journey-list';
 import { addJourney, testLogbook } from '../support/logbook';
 import { at, leg } from '../support/samples';
@@ -28,6 +32,40 @@ test('pages of the list run newest first, and miss none that started together', 
   const rest = await logbook.journeys.list({ limit: 9, after: first[1] });
   expect([...first, ...rest].map(({ journey }) => journey.startedAt)).toEqual(
     [5, 3, 3, 3, 1].map(at),
+  );
+});
+
+test('the ids of all that match come newest first', async () => {
+  const logbook = await testLogbook();
+  const older = await addJourney(logbook, {
+    givenName: 'To Évian',
+    mode: 'boat',
+    startedAt: at(1),
+  });
+  const newer = await addJourney(logbook, { givenName: 'Evian', mode: 'boat', startedAt: at(2) });
+  await addJourney(logbook, { givenName: 'Evian', mode: 'car' });
+  await addJourney(logbook, { givenName: 'Lausanne', mode: 'boat' });
+  const ids = await logbook.journeys.matchingIds({ search: 'evian', mode: 'boat' });
+  expect(ids).toEqual([newer.id, older.id]);
+});
+
+test('the database and the calendar agree on which period any moment is in', async () => {
+  const moment = fc.integer({ min: Date.UTC(1980, 0), max: Date.UTC(2100, 0) });
+  const offset = fc.integer({ min: -720, max: 840 });
+  await fc.assert(
+    fc.asyncProperty(moment, offset, async (startedAt, utcOffsetMin) => {
+      const logbook = await testLogbook();
+      await addJourney(logbook, { startedAt, utcOffsetMin });
+      for (const period of PERIODS) {
+        const totals = await logbook.totalsBy(period);
+        const number = periodNumberAt(period, localDate(startedAt, utcOffsetMin));
+        expect(Date.parse(totals[0].firstDay)).toBe(periodSpan(period, number).from);
+        expect(byPeriodNumber(period, totals).get(number)).toEqual(totals);
+        expect(startsOf(totals)).toEqual({ from: startedAt, to: startedAt });
+      }
+      await logbook.close();
+    }),
+    { numRuns: 40 },
   );
 });
 
