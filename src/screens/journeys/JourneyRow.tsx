@@ -3,7 +3,6 @@ import { StyleSheet, View, type PressableProps } from 'react-native';
 import type { ListedJourney } from '../../logbook/journey-list';
 import { Icon } from '../design/Icon';
 import { Text } from '../design/Text';
-import { usePalette } from '../design/theme';
 import { SPACE, TABULAR } from '../design/tokens';
 import { Touchable } from '../design/Touchable';
 import { useApp } from '../state/app-context';
@@ -41,7 +40,6 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 
 export function JourneyRow({ listed, children, ...pressable }: Props): ReactNode {
   const format = useFormat();
-  const { ground } = usePalette();
   const figures = useFigures(listed);
   const { name, mode, state, startedAt, utcOffsetMin } = listed.journey;
   const started = [format.day(startedAt, utcOffsetMin), format.time(startedAt, utcOffsetMin)];
@@ -49,11 +47,7 @@ export function JourneyRow({ listed, children, ...pressable }: Props): ReactNode
   const spoken = [name, ...started, MODE_LABELS[mode], ...figures, ...(status ? [state] : [])];
   const missing = listed.summarised ? 'map-marker-off-outline' : 'timer-sand';
   return (
-    <Touchable
-      label={spoken.join(', ')}
-      style={[styles.row, { backgroundColor: ground }]}
-      {...pressable}
-    >
+    <Touchable label={spoken.join(', ')} style={styles.row} {...pressable}>
       {state === 'recording' ? (
         <Outline path="" otherwise="record-circle" />
       ) : (
