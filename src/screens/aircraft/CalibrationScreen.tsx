@@ -1,6 +1,93 @@
-import type { ReactNode } from 'react';
-import { Header } from '../design/Header';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { CalibrationRefusal } from '../../sensors/motion/calibration';
+import { Button } from '../design/Button';
+import { Notice } from '../design/Notice';
+import { Page } from '../design/Page';
+import { Row } from '../design/Row';
+import { SPACE } from '../design/tokens';
+import { useApp } from '../state/app-context';
+import { useAttempt } from '../state/use-attempt';
+import { useLive } from '../state/use-live';
+import { AircraftView } from './AircraftView';
+
+type Outcome = 'calibrated' | 'reset' | CalibrationRefusal;
+
+const OUTCOMES: Record<Outcome, ComponentProps<typeof Notice>> = {
+  calibrated: { urgency: 'ink', title: 'Calibrated', detail: 'This position now counts as level.' },
+  reset: { urgency: 'ink', title: 'Calibration reset', detail: 'Lying face up counts as level.' },
+  notStill: { title: 'The phone was not still', detail: 'Nothing has changed. Try again.' },
+  noAccelerometer: { title: 'No motion readings', detail: 'The phone gave nothing to calibrate.' },
+};
 
 export function CalibrationScreen(): ReactNode {
-  return <Header title="Plane calibration" />;
+  const { motion, logbook } = useApp();
+  const attempt = useAttempt();
+  const [measuring, setMeasuring] = useState(false);
+  const [outcome, setOutcome] = useState<Outcome>();
+  const isCalibrated = useLive(
+    logbook.settings,
+    (now) => now.calibPitch !== 0 || now.calibRoll !== 0,
+  );
+
+  function calibrate(): void {
+    setOutcome(undefined);
+    setMeasuring(true);
+    attempt(
+      motion
+        .calibrate()
+        .then(setOutcome)
+        .finally(() => setMeasuring(false)),
+    );
+  }
+
+  function reset(): void {
+    setOutcome('reset');
+    attempt(logbook.settings.update({ calibPitch: 0, calibRoll: 0 }));
+  }
+
+  const footer = (
+    <>
+      {outcome && <Notice {...OUTCOMES[outcome]} />}
+      <View style={styles.buttons}>
+        {isCalibrated && <Button label="Reset" disabled={measuring} onPress={reset} />}
+        <Button
+          kind="filled"
+          label={measuring ? 'Keep it still…' : 'Calibrate'}
+          disabled={measuring}
+          onPress={calibrate}
+          style={styles.calibrate}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Page title="Plane calibration" footer={footer}>
+      <View style={styles.columns}>
+        <AircraftView style={[styles.column, styles.aircraft]} />
+        <View style={styles.column}>
+          <Row icon="spirit-level" title="Park on level ground" detail="Leave the engine off." />
+          <Row
+            icon="cellphone"
+            title="Put the phone in its place"
+            detail="Flat with its top edge to the nose, or upright with its back to the nose."
+          />
+          <Row
+            icon="gesture-tap"
+            title="Tap Calibrate"
+            detail="It takes two seconds. Only pitch and roll are stored, so the heading does not matter."
+          />
+        </View>
+      </View>
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  // Side by side where both fit, as in landscape.
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.l },
+  column: { flexGrow: 1, flexBasis: 220, gap: SPACE.m },
+  aircraft: { height: 200 },
+  buttons: { flexDirection: 'row', gap: SPACE.s },
+  calibrate: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { Canvas, Group, Vertices } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { usePalette } from '../design/theme';
+import type { Size } from '../design/use-size';
+import { Horizon } from './Horizon';
+import { project } from './projection';
+import { DAY_SCENERY, NIGHT_SCENERY } from './scenery';
+import type { Pose } from './use-attitude';
+
+/** The room that the aircraft needs, with a bank of 30°. */
+const ROOM_M = { width: 11.6, height: 6 };
+/** Skia does not smooth a mesh's edges, so a coarse screen gets a finer picture, shrunk. */
+const ZOOM = PixelRatio.get() < 2 ? 2 : 1;
+
+export function Scene({ size, pose }: { size: Size; pose: Pose }): ReactNode {
+  const scenery = usePalette().night ? NIGHT_SCENERY : DAY_SCENERY;
+  const { shades } = scenery;
+  const { pitchDeg, rollDeg } = pose;
+  const picture = useDerivedValue(() =>
+    project({ pitchDeg: pitchDeg.get(), rollDeg: rollDeg.get() }, shades),
+  );
+  const vertices = useDerivedValue(() => picture.get().vertices);
+  const colours = useDerivedValue(() => picture.get().colours);
+  const propeller = useDerivedValue(() => picture.get().propeller);
+
+  const [width, height] = [size.width * ZOOM, size.height * ZOOM];
+  const scale = Math.min(width / ROOM_M.width, height / ROOM_M.height);
+  return (
+    <View style={styles.shrunk}>
+      <Canvas style={{ width, height }}>
+        <Horizon size={{ width, height }} scenery={scenery} />
+        <Group transform={[{ translateX: width / 2 }, { translateY: height / 2 }, { scale }]}>
+          <Vertices vertices={propeller} mode="triangleFan" color={scenery.propeller} />
+          <Vertices vertices={vertices} colors={colours} />
+        </Group>
+      </Canvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrunk: { position: 'absolute', transformOrigin: 'left top', transform: [{ scale: 1 / ZOOM }] },
+});
