@@ -1,3 +1,4 @@
+import * as MapLibre from '@maplibre/maplibre-react-native';
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 import * as Battery from 'expo-battery';
@@ -39,6 +40,7 @@ import { datadogMonitor } from './src/phone/datadog-monitor';
 import { documentFiles } from './src/phone/document-files';
 import { gazetteerLoader } from './src/phone/gazetteer-asset';
 import { locationGps } from './src/phone/location-gps';
+import { nativeMap } from './src/phone/native-map';
 import { phoneHandset } from './src/phone/phone-handset';
 import { phoneLocale } from './src/phone/phone-locale';
 import { phoneMailer } from './src/phone/phone-mailer';
@@ -48,6 +50,7 @@ import { shareThemeWithSystem } from './src/phone/system-theme';
 import { systemTime } from './src/phone/system-time';
 import { createGazetteer } from './src/places/gazetteer';
 import { Root } from './src/screens/launch/Root';
+import { mapTilerStyleUrls } from './src/screens/map/maptiler';
 
 const { OS: os, Version: osVersion } = Platform;
 const monitor = datadogMonitor({
@@ -104,11 +107,20 @@ const launching = createApp({
 });
 launching.then(({ logbook }) => shareThemeWithSystem(Appearance, logbook.settings)).catch(report);
 
+const maps = {
+  MapView: nativeMap(MapLibre),
+  styleUrls: mapTilerStyleUrls({
+    key: process.env.EXPO_PUBLIC_MAPTILER_KEY,
+    dayStyle: process.env.EXPO_PUBLIC_MAPTILER_DAY_STYLE,
+    nightStyle: process.env.EXPO_PUBLIC_MAPTILER_NIGHT_STYLE,
+  }),
+};
+
 function onShown(): void {
   SplashScreen.hide();
   gps.warmUp();
 }
 
 registerRootComponent(() =>
-  createElement(SafeAreaProvider, null, createElement(Root, { launching, onShown })),
+  createElement(SafeAreaProvider, null, createElement(Root, { launching, maps, onShown })),
 );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Root } from '../src/screens/launch/Root';
+import { mapTilerStyleUrls } from '../src/screens/map/maptiler';
 import { launching, simulation } from './launch';
 import { BluetoothControls } from './panel/BluetoothControls';
 import { JourneyControls } from './panel/JourneyControls';
@@ -8,6 +9,20 @@ import { MotionControls } from './panel/MotionControls';
 import { PhoneControls } from './panel/PhoneControls';
 import { ScreenControls, USUAL_SCREEN } from './panel/ScreenControls';
 import { PhoneFrame } from './PhoneFrame';
+import { WebMap } from './WebMap';
+
+/** `?mapStyles=ADDRESS` takes day.json and night.json from there instead of from MapTiler. */
+const stylesAt = new URLSearchParams(location.search).get('mapStyles');
+const maps = {
+  MapView: WebMap,
+  styleUrls: stylesAt
+    ? { day: `${stylesAt}/day.json`, night: `${stylesAt}/night.json` }
+    : mapTilerStyleUrls({
+        key: process.env.EXPO_PUBLIC_MAPTILER_KEY,
+        dayStyle: process.env.EXPO_PUBLIC_MAPTILER_DAY_STYLE,
+        nightStyle: process.env.EXPO_PUBLIC_MAPTILER_NIGHT_STYLE,
+      }),
+};
 
 /** The real app in a phone-sized frame, beside the controls of the world that it runs in. */
 export function Workbench(): ReactNode {
@@ -15,7 +30,7 @@ export function Workbench(): ReactNode {
   return (
     <div className="workbench">
       <PhoneFrame size={size} inFront={simulation.handset.inFront}>
-        <Root launching={launching} />
+        <Root launching={launching} maps={maps} />
       </PhoneFrame>
       <aside className="panel" aria-label="Simulator">
         <h1>Simulator</h1>

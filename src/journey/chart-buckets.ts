@@ -19,6 +19,18 @@ export function bucketAt(span: Span, t: number): number {
   return Math.min(BUCKET_COUNT - 1, Math.floor(fractionOf(span, t) * BUCKET_COUNT));
 }
 
+export interface Extremes {
+  least: number;
+  greatest: number;
+}
+
+export function extremesOf(...series: Buckets[]): Extremes {
+  const values = series
+    .flatMap(({ least, greatest }) => [...least, ...greatest])
+    .filter((value) => value !== null);
+  return { least: Math.min(...values), greatest: Math.max(...values) };
+}
+
 export function createBucketFiller(span: Span): BucketFiller {
   const least = new Array<number | null>(BUCKET_COUNT).fill(null);
   const greatest = [...least];

@@ -1,56 +1,80 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { Button } from '../design/Button';
-import { NameDialog } from '../design/NameDialog';
-import { Page } from '../design/Page';
-import { Pending } from '../design/Pending';
-import { Text } from '../design/Text';
-import { ExportSheet } from '../exchange/ExportSheet';
-import type { ScreenProps } from '../navigation/routes';
-import { useApp } from '../state/app-context';
-import { useQuery } from '../state/use-query';
-import { useFormat } from '../wording/format';
-import { MODE_LABELS } from '../wording/modes';
-import { DeleteJourneyDialog } from './DeleteJourneyDialog';
+import { usePreventRemove } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Charts } from '../charts/Charts';
+import { createCursor } from '../charts/cursor';
+import { SPACE } from '../design/tokens';
+import { MapLayout } from '../map/MapLayout';
+import { useScreens, type ScreenProps } from '../navigation/routes';
+import { useAttempt } from '../state/use-attempt';
+import { Actions } from './Actions';
+import { ColourChoice, type Colouring } from './ColourChoice';
+import { DetailMap } from './DetailMap';
+import { EditLinks } from './EditLinks';
+import { Markers } from './Markers';
+import type { OpenedJourney } from './opened-journey';
+import { Places } from './Places';
+import { Readout } from './Readout';
+import { Splits } from './Splits';
 import { Statistics } from './Statistics';
+import { Title } from './Title';
+import { WithJourney } from './WithJourney';
 
-export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): ReactNode {
-  const { id } = route.params;
-  const { journeys } = useApp().logbook;
-  const format = useFormat();
-  const query = useQuery(useCallback(() => journeys.get(id), [journeys, id]));
-  const [dialog, setDialog] = useState<'export' | 'rename' | 'delete' | null>(null);
-  const close = (): void => setDialog(null);
-  const journey = query.value;
-  if (!journey)
-    return (
-      <Page title="Journey">
-        <Pending query={query} />
-      </Page>
-    );
-  const { startedAt, utcOffsetMin } = journey;
+function Detail(opened: OpenedJourney): ReactNode {
+  const { journey, trace, markers } = opened;
+  const screens = useScreens();
+  const attempt = useAttempt();
+  const cursor = useMemo(() => createCursor(trace, attempt), [trace, attempt]);
+  const [full, setFull] = useState(false);
+  const [chosen, setChosen] = useState<Colouring>('plain');
+  // An edit can cut away all the values that the track was coloured by.
+  const colouring = chosen !== 'plain' && trace.charts[chosen] ? chosen : 'plain';
+  const colourChoice = <ColourChoice overview={trace} chosen={colouring} onChoose={setChosen} />;
+
+  // Any way back closes the full-screen map first.
+  usePreventRemove(full, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') setFull(false);
+    else screens.dispatch(action);
+  });
+
   return (
-    <Page title={journey.name}>
-      <Text>
-        {format.date(startedAt, utcOffsetMin)} · {format.time(startedAt, utcOffsetMin)} ·{' '}
-        {MODE_LABELS[journey.mode]}
-        {journey.state === 'interrupted' && ' · Interrupted'}
-      </Text>
-      <Statistics journey={journey} />
-      <Button kind="filled" label="Export" onPress={() => setDialog('export')} />
-      <Button label="Rename" onPress={() => setDialog('rename')} />
-      <Button label="Delete" onPress={() => setDialog('delete')} />
-      {dialog === 'export' && <ExportSheet journeyIds={[id]} onClose={close} />}
-      {dialog === 'rename' && (
-        <NameDialog
-          title="Rename journey"
-          name={journey.name}
-          onSave={(name) => journeys.rename(id, name)}
-          onClose={close}
-        />
+    <MapLayout
+      full={full}
+      map={
+        <DetailMap {...opened} cursor={cursor} colouring={colouring} full={full} onFull={setFull} />
+      }
+    >
+      {full && (
+        <ScrollView contentContainerStyle={styles.panel}>
+          {colourChoice}
+          <Readout journey={journey} trace={trace} cursor={cursor} />
+        </ScrollView>
       )}
-      {dialog === 'delete' && (
-        <DeleteJourneyDialog journey={journey} onDeleted={navigation.goBack} onClose={close} />
-      )}
-    </Page>
+      <ScrollView style={full && styles.hidden} contentContainerStyle={styles.content}>
+        <Title journey={journey} />
+        <Statistics journey={journey} hasAltitude={'altitude' in trace.charts} />
+        <Actions journey={journey} />
+        <Charts journey={journey} trace={trace} cursor={cursor} />
+        {colourChoice}
+        <Places journey={journey} />
+        <Markers journey={journey} markers={markers} onShow={cursor.moveTo} />
+        <Splits journey={journey} trace={trace} />
+        <EditLinks journey={journey} cursor={cursor} />
+      </ScrollView>
+    </MapLayout>
   );
 }
+
+export function DetailScreen({ route: { params } }: ScreenProps<'Detail'>): ReactNode {
+  return (
+    <WithJourney key={params.id} id={params.id}>
+      {(opened) => <Detail {...opened} />}
+    </WithJourney>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACE.m, gap: SPACE.l },
+  panel: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+  hidden: { display: 'none' },
+});

@@ -11,16 +11,22 @@ import type { Quantity } from '../wording/quantities';
 const LEADING = { columns: 2, size: 36 };
 const OTHERS = { columns: 3, size: 20 };
 
-function statisticsOf(journey: Journey, format: Format): Record<string, Quantity> {
-  const known = (value: number): number | null => (journey.start ? value : null);
+interface Props {
+  journey: Journey;
+  hasAltitude: boolean;
+}
+
+function statisticsOf({ journey, hasAltitude }: Props, format: Format): Record<string, Quantity> {
+  const speed = (speedMs: number): Quantity => format.speed(journey.start && speedMs);
+  const climb = (metres: number): Quantity => format.height(hasAltitude ? metres : null);
   return {
     Distance: format.distance(journey.distanceM),
     Duration: format.duration(journey.durationS),
-    'Average speed': format.speed(known(journey.avgSpeedMs)),
-    'Top speed': format.speed(known(journey.maxSpeedMs)),
+    'Average speed': speed(journey.avgSpeedMs),
+    'Top speed': speed(journey.maxSpeedMs),
     'Moving time': format.duration(journey.movingS),
-    'Elevation gain': format.height(known(journey.elevGainM)),
-    Descent: format.height(known(journey.elevLossM)),
+    'Elevation gain': climb(journey.elevGainM),
+    Descent: climb(journey.elevLossM),
     ...(journey.avgHr !== null && {
       'Average heart rate': format.pulse(journey.avgHr),
       'Highest heart rate': format.pulse(journey.maxHr),
@@ -28,9 +34,9 @@ function statisticsOf(journey: Journey, format: Format): Record<string, Quantity
   };
 }
 
-export function Statistics({ journey }: { journey: Journey }): ReactNode {
+export function Statistics(props: Props): ReactNode {
   const [room, onLayout] = useSize();
-  const statistics = Object.entries(statisticsOf(journey, useFormat()));
+  const statistics = Object.entries(statisticsOf(props, useFormat()));
   return (
     <View onLayout={onLayout} style={styles.grid}>
       {room &&

@@ -7,6 +7,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { App } from '../../app';
 import { EmptyState } from '../design/EmptyState';
 import { NIGHT_THEME } from '../design/theme';
+import type { Maps } from '../map/map-view';
+import { MapsContext } from '../map/maps-context';
 import { explain } from '../wording/failures';
 import { Screens } from './Screens';
 import { Themed } from './Themed';
@@ -16,11 +18,12 @@ const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...Gl
 interface Props {
   /** Started outside React: Android can unmount every screen and leave a recording running. */
   launching: Promise<App>;
+  maps: Maps;
   /** Called when there is something to show. */
   onShown?: () => void;
 }
 
-export function Root({ launching, onShown }: Props): ReactNode {
+export function Root({ launching, maps, onShown }: Props): ReactNode {
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
   const [launched, setLaunched] = useState<{ app: App } | { error: unknown }>();
   const outcome = fontsLoaded || fontFailure ? launched : undefined;
@@ -35,7 +38,13 @@ export function Root({ launching, onShown }: Props): ReactNode {
     if (outcome) onShown?.();
   }, [outcome, onShown]);
 
-  if (outcome && 'app' in outcome) return <Screens app={outcome.app} />;
+  if (outcome && 'app' in outcome) {
+    return (
+      <MapsContext value={maps}>
+        <Screens app={outcome.app} />
+      </MapsContext>
+    );
+  }
   // Until the settings are read it may be night, so it is dark like the splash screen.
   return (
     <Themed theme={NIGHT_THEME}>
