@@ -35,6 +35,10 @@ export function unzipped(archive: Buffer) {
   return Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]));
 }
 
+/** A shared file's text, which for a KMZ is its doc.kml. */
+export const textOf = ({ name, buffer }: { name: string; buffer: Buffer }) =>
+  name.endsWith('.kmz') ? unzipped(buffer)['doc.kml']! : buffer.toString();
+
 /** Fills in the open export sheet, and gives the file that it shares. */
 export async function exportFromSheet(app: Driver, format: Format, privacy: Privacy = {}) {
   await app.choose(new RegExp(`^${format}`));
@@ -48,12 +52,12 @@ export async function closeDialog(app: Driver) {
   await expect(app.role('dialog')).toBeHidden();
 }
 
-/** From Detail to the exported file's text, which for a KMZ is its doc.kml. */
+/** From Detail to the exported file's text, leaving the sheet closed. */
 export async function exportAs(app: Driver, format: Format, privacy?: Privacy) {
   await app.tap('Export');
-  const { buffer } = await exportFromSheet(app, format, privacy);
+  const file = await exportFromSheet(app, format, privacy);
   await closeDialog(app);
-  return format === 'KMZ' ? unzipped(buffer)['doc.kml']! : buffer.toString();
+  return textOf(file);
 }
 
 /** Taps a button that opens the picker, and picks the files. */
@@ -69,4 +73,11 @@ export async function importFiles(app: Driver, files: InputFile[]) {
   await app.openTab('Settings');
   await pickFiles(app, /^Import\./, files);
   await closeDialog(app);
+}
+
+/** Imports a file of one journey through Settings, and opens its Detail. */
+export async function importAndOpen(app: Driver, text: string) {
+  await app.openTab('Settings');
+  await pickFiles(app, /^Import\./, [{ name: 'track', text }]);
+  await app.tap('Open journey');
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
-import Papa from 'papaparse';
 import { onTestFinished, vi } from 'vitest';
 import { createExporter } from '../../../src/exchange/export/exporter';
 import { createStaging } from '../../../src/exchange/staging';
@@ -57,23 +56,3 @@ export async function exportRig({ root = scratchFolder(), databasePath = ':memor
   const add = (contents: Parameters<typeof addJourney>[1]) => addJourney(logbook, contents);
   return { root, logbook, files, exporter, onExported, add, textOf, inEveryFormat, filesOnDisk };
 }
-
-export const csvRows = (text: string) =>
-  Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
-
-/** What stands inside each element of that name. */
-export const contentsOf = (xml: string, element: string) =>
-  [...xml.matchAll(new RegExp(`<${element}(?: [^>]*)?>(.*?)</${element}>`, 'gs'))].map(
-    (match) => match[1]!,
-  );
-
-export const kmlCoordinates = (kml: string) =>
-  contentsOf(kml, 'coordinates').map((list) =>
-    list.split('\n').map((tuple) => tuple.split(',').map(Number)),
-  );
-
-export const gpxPositions = (gpx: string) =>
-  [...gpx.matchAll(/lat="(.*?)" lon="(.*?)"/g)].map(([, lat, lon]) => ({
-    lat: Number(lat),
-    lon: Number(lon),
-  }));

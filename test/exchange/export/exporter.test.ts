@@ -5,7 +5,8 @@ import { describe, expect, test } from 'vitest';
 import { Cancelled } from '../../../src/time/progress';
 import { leg } from '../../support/samples';
 import { scratchFolder } from '../../support/scratch-folder';
-import { contentsOf, exportRig } from './export-rig';
+import { exportRig } from './export-rig';
+import { contentsOf } from './read-back';
 
 const GPX = { format: 'gpx' } as const;
 const points = leg({ seconds: 1500, speedMs: 10 });

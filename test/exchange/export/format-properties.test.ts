@@ -10,7 +10,7 @@ import { journeyOf, summarise } from '../../../src/journey/summary';
 import { anyPage } from '../../support/arbitrary-samples';
 import { T0 } from '../../support/samples';
 import { retimed } from '../retimed';
-import { csvRows, gpxPositions, kmlCoordinates } from './export-rig';
+import { csvRows, gpxPositions, kmlCoordinates } from './read-back';
 
 const time = fc
   .oneof(

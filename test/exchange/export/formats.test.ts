@@ -1,7 +1,8 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { journeyRecord } from '../../../src/exchange/journey-record';
 import { at, leg, point, reading } from '../../support/samples';
-import { contentsOf, csvRows, exportRig, kmlCoordinates } from './export-rig';
+import { exportRig } from './export-rig';
+import { contentsOf, csvRows, kmlCoordinates } from './read-back';
 
 async function exported(contents) {
   const { add, inEveryFormat } = await exportRig();

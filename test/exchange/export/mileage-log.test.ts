@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { UNITS } from '../../../src/journey/units';
 import { at, leg } from '../../support/samples';
-import { csvRows, exportRig } from './export-rig';
+import { exportRig } from './export-rig';
+import { csvRows } from './read-back';
 
 const unit = UNITS.imperial.distance;
 

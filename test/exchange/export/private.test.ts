@@ -6,7 +6,8 @@ import { WriteFailure } from '../../../src/exchange/staging';
 import { destination, haversineM } from '../../../src/journey/geodesy';
 import { at, leg, point, PORTVILLE as HOME, reading } from '../../support/samples';
 import { scratchFolder } from '../../support/scratch-folder';
-import { contentsOf, csvRows, exportRig, gpxPositions, kmlCoordinates } from './export-rig';
+import { exportRig } from './export-rig';
+import { contentsOf, csvRows, gpxPositions, kmlCoordinates } from './read-back';
 
 const north = (metres) => destination(HOME, 0, metres);
 const nearestM = (positions, place) =>
