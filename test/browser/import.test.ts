@@ -27,5 +27,5 @@ test('another app’s GPX imports beside a bad file, and adds nothing the second
   await expect(results).toHaveText([/again\.gpx.*1 journey already there/]);
   await closeDialog(app);
   await app.openTab('Journeys');
-  await expect(app.role('button', /^Lunch ride/)).toHaveAccessibleName(/Bicycle.*2\.40 kilometres/);
+  await expect(app.role('button', /^Lunch ride/)).toHaveAccessibleName(/Bicycle.*2\.40 km/);
 });

@@ -38,7 +38,7 @@ export function ExchangeSection(): ReactNode {
           <LinkRow
             icon="backup-restore"
             title="Restore"
-            detail="Adds missing journeys from a backup"
+            detail="Missing journeys, theme and units"
             onPress={begin}
           />
         )}

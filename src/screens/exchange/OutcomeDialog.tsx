@@ -42,10 +42,8 @@ export function OutcomeDialog({ outcomes, onClose }: Props): ReactNode {
   const screens = useScreens();
   const format = useFormat();
   const added = outcomes.flatMap((outcome) => outcome.added);
-  const troubledFirst = [
-    ...outcomes.filter(({ problem }) => problem),
-    ...outcomes.filter(({ problem }) => !problem),
-  ];
+  const troubled = outcomes.filter(({ problem }) => problem);
+  const sound = outcomes.filter(({ problem }) => !problem);
 
   function show(): void {
     onClose();
@@ -68,8 +66,14 @@ export function OutcomeDialog({ outcomes, onClose }: Props): ReactNode {
   const title = `${added.length > 0 ? counted(format, added.length, 'journey') : 'Nothing'} added`;
   return (
     <Panel title={title} onDismiss={onClose} buttons={buttons}>
+      {troubled.length > 0 && sound.length > 0 && (
+        <Text tone="muted">
+          {format.number(troubled.length)} of {counted(format, outcomes.length, 'file')} had a
+          problem.
+        </Text>
+      )}
       <View role="list" style={styles.list}>
-        {troubledFirst.map((outcome, index) => (
+        {[...troubled, ...sound].map((outcome, index) => (
           <OutcomeRow key={index} outcome={outcome} />
         ))}
       </View>
