@@ -64,8 +64,7 @@ export function createJourneyReader(store: Store): JourneyReader {
       inTurn([id], async () => {
         const entry = await requireEntry(database, id);
         const journey = await upToDate(entry);
-        const window = { ...windowFor(journey) };
-        if (journey.state === 'recording') window.to = journey.endedAt!;
+        const window = windowFor(journey);
         const markers = await readMarkers(database, entry.key, window);
         return use({ journey, markers, pages: () => watchedPages(entry.key, journey, window) });
       });
@@ -100,6 +99,6 @@ export function createJourneyReader(store: Store): JourneyReader {
       yield* watchedPages(key, journey, overlapOf(window, windowOf(journey)));
     },
     withTrack: lend(windowOf),
-    withUntrimmedTrack: lend(() => ALL_TIME),
+    withUntrimmedTrack: lend((journey) => windowOf({ ...journey, untrimmed: null })),
   };
 }

@@ -71,9 +71,10 @@ export async function requireEnded(database: Database, id: string): Promise<Entr
   return entry;
 }
 
-/** The part of its stored samples that a journey shows. */
+/** The stored samples that a journey shows. A recording goes on past an end that it is given. */
 export function windowOf(header: JourneyHeader): Span {
-  return header.untrimmed ? spanOf(header) : ALL_TIME;
+  const stillGrowing = header.state === 'recording' && header.endedAt !== null;
+  return header.untrimmed || stillGrowing ? spanOf(header) : ALL_TIME;
 }
 
 /** Text without case and accents, as it is searched. */

@@ -18,6 +18,7 @@ export interface Additions extends Page {
 
 /** The journey being recorded. Its calls must not overlap, and a failed one can be repeated. */
 export interface OpenJourney {
+  id: string;
   /** All or nothing. */
   write: (additions: Additions) => Promise<void>;
   /** Marks it as saved, and then works out its figures. */
@@ -25,6 +26,8 @@ export interface OpenJourney {
 }
 
 export interface Recordings {
+  /** Call it before the others: a launch on a full disk leaves the last recording unmarked. */
+  markCutOff: () => Promise<void>;
   begin: (header: JourneyHeader) => Promise<OpenJourney>;
   /** Takes up a journey that has ended, with these pauses. */
   reopen: (id: string, pauses: Span[]) => Promise<OpenJourney>;
@@ -34,12 +37,12 @@ export function createRecordings(store: Store): Recordings {
   const { database, inTurn, changed } = store;
 
   async function open(key: number, opened: JourneyHeader): Promise<OpenJourney> {
-    // A launch on a full disk may have left the last recording unmarked.
-    await database.write([markInterrupted, putHeader(key, opened), expireSummary(key)]);
+    await database.write([putHeader(key, opened), expireSummary(key)]);
     changed();
     const writeChunks = createChunkWriter(database, key);
     let header = opened;
     return {
+      id: opened.id,
       async write({ points, readings, markers, pauses }) {
         const alongside = markers.map((marker) => putMarker(key, marker));
         if (pauses) alongside.push(putHeader(key, (header = { ...header, pauses })));
@@ -49,12 +52,16 @@ export function createRecordings(store: Store): Recordings {
         inTurn([header.id], async () => {
           const saved: JourneyHeader = { ...header, state: 'saved', endedAt };
           await database.write([putHeader(key, saved)]);
-          return summarisedJourney(await refreshSummary(store, key, saved, progress));
+          const summarised = await refreshSummary(store, key, saved, progress);
+          // It is saved, even if the disk had no room for its figures.
+          changed();
+          return summarisedJourney(summarised);
         }),
     };
   }
 
   return {
+    markCutOff: () => database.write([markInterrupted]),
     begin: async (header) => open(await newTrack(database), header),
     reopen: (id, pauses) =>
       inTurn([id], async () => {

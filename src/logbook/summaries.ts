@@ -19,6 +19,15 @@ export interface Summarised extends Summary {
   damagedChunks: number;
 }
 
+async function lastSampleAt(database: Database, key: number): Promise<number | null> {
+  for (let before = END_OF_TIME; ;) {
+    const { firstT, page } = await readChunkAt(database, key, before);
+    if (firstT === null) return null;
+    if (page) return lastTimeOf(page);
+    before = firstT - 1;
+  }
+}
+
 /** A journey that was cut off ends at its last point, unless its sensors went on without a fix. */
 export async function endOf(
   database: Database,
@@ -26,15 +35,13 @@ export async function endOf(
   header: JourneyHeader,
 ): Promise<number> {
   if (header.endedAt !== null) return header.endedAt;
-  for (let before = END_OF_TIME; ;) {
-    const { firstT, page } = await readChunkAt(database, key, before);
-    if (firstT === null) return header.startedAt;
-    if (page) {
-      const lastPointT = page.points[page.points.length - 1]?.t ?? -Infinity;
-      return lastTimeOf(page) - lastPointT > LONGEST_STEP_MS ? lastTimeOf(page) : lastPointT;
-    }
-    before = firstT - 1;
+  const to = await lastSampleAt(database, key);
+  if (to === null) return header.startedAt;
+  let end = to;
+  for await (const { points } of readPages(database, key, { from: to - LONGEST_STEP_MS, to })) {
+    end = points[points.length - 1]?.t ?? end;
   }
+  return end;
 }
 
 /** The same pages, with a report after each of how far through the span they have come. */

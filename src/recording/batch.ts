@@ -59,6 +59,7 @@ export function createBatch(
   async function drain(): Promise<boolean> {
     const samples = Math.max(waiting.points.length, waiting.readings.length);
     const others = waiting.markers.length > 0 || waiting.pauses ? 1 : 0;
+    if (samples + others === 0) return true;
     try {
       for (let left = Math.max(samples, others); left > 0; left -= MOST_PER_WRITE)
         await writeSome();

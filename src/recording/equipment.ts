@@ -14,7 +14,7 @@ import type { LiveFigures } from './live-figures';
 /** What a recording is made with. */
 export interface Equipment {
   clock: Clock;
-  logbook: Pick<Logbook, 'recordings' | 'journeys' | 'interruptedId'>;
+  logbook: Pick<Logbook, 'recordings' | 'journeys' | 'changes' | 'interruptedId'>;
   gps: PhoneGps;
   receiver: Receiver;
   sensors: Feed<Measurement>[];

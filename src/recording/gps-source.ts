@@ -43,12 +43,18 @@ export function createGpsSource({
   /** The phone's fixes since the receiver's last, which fill the hole if it stays silent. */
   let standby: TrackPoint[] = [];
   let phoneFixAt = -Infinity;
+  let phoneStoredUntil = -Infinity;
   let heartbeatAt = -Infinity;
+
+  function storePhonePoint(point: TrackPoint): void {
+    phoneStoredUntil = Math.max(phoneStoredUntil, point.t);
+    onPoint(point);
+  }
 
   function addPhonePoint(point: TrackPoint): void {
     if (spells.some(({ from, to }) => point.t >= from && point.t <= to)) return;
     if (spell && point.t > spell.to) standby.push(point);
-    else onPoint(point);
+    else storePhonePoint(point);
   }
 
   function endSpell(): void {
@@ -62,11 +68,15 @@ export function createGpsSource({
     const now = timeLine.now();
     if (!spell || now - heartbeatAt >= HEARTBEAT_MS) {
       heartbeatAt = now;
+      // With timers frozen, a silence must be found out before the fix that ends it.
+      clock.tick();
       machine.send({ type: 'fix', phoneHasFixes: now - phoneFixAt <= PHONE_FIX_LASTS_MS });
     }
     if (!spell) return;
     // Before a spell's first fix, the phone's were all there was.
-    if (spell.from === END_OF_TIME) standby.filter(({ t }) => t < point.t - 1000).forEach(onPoint);
+    if (spell.from === END_OF_TIME)
+      standby.filter(({ t }) => t < point.t - 1000).forEach(storePhonePoint);
+    if (point.t <= phoneStoredUntil) return;
     spell.from = Math.min(spell.from, point.t);
     spell.to = Math.max(spell.to, point.t);
     if (standby.length > 0) standby = standby.filter(({ t }) => t > point.t);

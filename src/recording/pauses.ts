@@ -14,6 +14,12 @@ export function endPause(pauses: Span[], t: number): void {
   if (t > last.from) pauses.push({ from: last.from, to: t });
 }
 
+/** The last moment that a journey knows of. One that was cut off may have pauses after its end. */
+export function lastMomentOf(header: JourneyHeader): number {
+  const moments = header.pauses.slice(-1).flatMap(({ from, to }) => [from, to]);
+  return Math.max(spanOf(header).to, ...moments.filter((t) => t !== END_OF_TIME));
+}
+
 /** The time since a Stop was a pause. The time since a kill is a gap, unless it came in a pause. */
 export function pausesOnContinuing(header: JourneyHeader, now: number): Span[] {
   const pauses = [...header.pauses];

@@ -22,7 +22,7 @@ export interface Recorder {
   points: Feed<TrackPoint>;
   /** How far Stop has come, from 0 to 1. */
   saving: Live<number>;
-  /** Gives null once it records. A second call meanwhile starts nothing more. */
+  /** Gives null once it records, after any save under way. A second call meanwhile starts nothing more. */
   start: (plan: Plan) => Promise<Obstacle | null>;
   pause: () => void;
   resume: () => void;
@@ -62,7 +62,7 @@ export function createRecorder(equipment: Equipment): Recorder {
     return journey;
   }
 
-  const { interruptedId } = equipment.logbook;
+  const { journeys, changes, interruptedId } = equipment.logbook;
   const machine = createActor(recordingMachine, {
     input: { steps: { setOff: trySetOff, save }, interruptedId },
   });
@@ -70,6 +70,14 @@ export function createRecorder(equipment: Equipment): Recorder {
     activity.set(typeof value === 'string' ? 'idle' : value.recording),
   );
   machine.start();
+  const leaving = (step: 'starting' | 'saving'): Promise<RecorderState> =>
+    waitFor(machine, (state) => !state.matches(step));
+  const dismissInterrupted = (): void => machine.send({ type: 'dismiss' });
+  changes.subscribe(() => {
+    const offeredId = machine.getSnapshot().context.interruptedId;
+    if (offeredId)
+      journeys.get(offeredId).then((found) => found ?? dismissInterrupted(), equipment.report);
+  });
 
   return {
     ...displays,
@@ -77,8 +85,12 @@ export function createRecorder(equipment: Equipment): Recorder {
     activity,
     saving,
     async start(plan) {
+      if (machine.getSnapshot().matches('saving')) {
+        if (displays.alerts.get().cannotSave) return 'storage-failed';
+        await leaving('saving');
+      }
       machine.send({ type: 'start', plan });
-      return (await waitFor(machine, (state) => !state.matches('starting'))).context.obstacle;
+      return (await leaving('starting')).context.obstacle;
     },
     pause: () => machine.send({ type: 'pause' }),
     resume: () => machine.send({ type: 'resume' }),
@@ -87,8 +99,8 @@ export function createRecorder(equipment: Equipment): Recorder {
     async stop() {
       if (machine.getSnapshot().context.underway === null) return null;
       machine.send({ type: 'stop' });
-      return (await waitFor(machine, (state) => !state.matches('saving'))).context.saved;
+      return (await leaving('saving')).context.saved;
     },
-    dismissInterrupted: () => machine.send({ type: 'dismiss' }),
+    dismissInterrupted,
   };
 }

@@ -2,7 +2,7 @@ import type { Journey } from '../journey/journey';
 import type { TrackPoint } from '../journey/point';
 import { toReading, type Measurement } from '../journey/reading';
 import { pausedBetween } from '../journey/segments';
-import type { Span } from '../journey/span';
+import { ALL_TIME, type Span } from '../journey/span';
 import type { OpenJourney } from '../logbook/open-journey';
 import { cancelAll } from '../time/feed';
 import { patchLive } from '../time/live';
@@ -13,9 +13,11 @@ import { createBatch } from './batch';
 import type { Displays, Equipment } from './equipment';
 import { createGpsSource } from './gps-source';
 import type { HeldWatch } from './held-watch';
-import { createDashboard } from './live-figures';
+import { followLatePoints } from './late-points';
+import { liveFigures } from './live-figures';
 import { beginPause, endPause } from './pauses';
 import type { TimeLine } from './time-line';
+import { createTripMeter } from './trip-meter';
 
 /** The most that a kill can cost. */
 const FLUSH_EVERY_MS = 5000;
@@ -45,7 +47,7 @@ export interface Recording {
 
 /** Leads samples from the sensors to the logbook and to Live, from Start to Stop. */
 export function record(equipment: Equipment, displays: Displays, departure: Departure): Recording {
-  const { clock, receiver, sensors, handset, report } = equipment;
+  const { clock, logbook, receiver, sensors, handset, report } = equipment;
   const { figures, alerts } = displays;
   const { journey, before, pauses, timeLine, openedAt, watch } = departure;
   let latest: TrackPoint | null = null;
@@ -53,13 +55,24 @@ export function record(equipment: Equipment, displays: Displays, departure: Depa
   let closedAt = Infinity;
 
   alerts.set({ ...NO_ALERTS, frontOnly: !watch.worksInBackground });
-  const dashboard = createDashboard(before?.startedAt ?? openedAt, pauses, before);
+  const startedAt = before?.startedAt ?? openedAt;
+  const meter = createTripMeter(pauses, before);
+  const latePoints = followLatePoints(equipment, meter, () =>
+    logbook.journeys.pages(journey.id, { ...ALL_TIME, to: latest?.t ?? openedAt }),
+  );
   const batch = createBatch(journey.write, noteWrite);
-  const flush = (): void => void batch.flush();
   const background = watchBackground(handset, timeLine, flush);
   /** A GPS may run a little ahead of the time line, and no stored point may fall into a pause. */
   const frontier = (): number => Math.max(timeLine.now(), latest?.t ?? -Infinity);
-  const isRecorded = (t: number): boolean => t <= closedAt && !pausedBetween(pauses, t, t);
+  /** A pause may end on a fix that it left out, and a second copy of that must stay out too. */
+  const isRecorded = (t: number): boolean =>
+    t <= closedAt && !pausedBetween(pauses, Math.max(t - 1, openedAt), t);
+
+  function flush(): void {
+    void batch.flush().then((stored) => {
+      if (stored && closedAt === Infinity) latePoints.catchUp();
+    });
+  }
 
   function noteWrite(failure: { error: unknown } | null): void {
     if (failure && !alerts.get().cannotSave) report(failure.error);
@@ -67,7 +80,7 @@ export function record(equipment: Equipment, displays: Displays, departure: Depa
   }
 
   function show(): void {
-    figures.set(dashboard.figuresAt(timeLine.now()));
+    figures.set(liveFigures({ from: startedAt, to: timeLine.now() }, pauses, meter, latest));
     patchLive(alerts, { missingS: background.missingS(pauses) });
   }
 
@@ -76,9 +89,10 @@ export function record(equipment: Equipment, displays: Displays, departure: Depa
     const recorded = isRecorded(point.t);
     if (recorded) batch.addPoint(point);
     background.addFix(point.t);
+    if (latest && point.t < latest.t && recorded) latePoints.note();
     if (latest && point.t <= latest.t) return;
     latest = point;
-    dashboard.add(point, recorded);
+    if (recorded) meter.add(point);
     displays.points.emit(point);
     if (point.t - shownT < LEAST_SHOWN_MS) return;
     shownT = point.t;
@@ -101,7 +115,11 @@ export function record(equipment: Equipment, displays: Displays, departure: Depa
     timeLine,
     receiver,
     onPoint: addPoint,
-    onFallback: (fallback) => patchLive(alerts, { fallback }),
+    onFallback(fallback) {
+      // The phone's fixes from the receiver's silence have waited for ten seconds already.
+      if (fallback && !alerts.get().fallback) flush();
+      patchLive(alerts, { fallback });
+    },
   });
   const detach = cancelAll([
     clock.every(FLUSH_EVERY_MS, flush),

@@ -3,7 +3,7 @@ import { Refusal } from '../logbook/refusal';
 import type { LocationAccess } from '../sensors/gps/phone-gps';
 import type { Displays, Equipment } from './equipment';
 import { holdWatch } from './held-watch';
-import { pausesOnContinuing } from './pauses';
+import { lastMomentOf, pausesOnContinuing } from './pauses';
 import { record, type Recording } from './recording';
 import { createTimeLine } from './time-line';
 
@@ -20,6 +20,7 @@ export interface Underway {
 }
 
 async function resolve({ logbook }: Equipment, plan: Plan): Promise<[Mode, Journey | null]> {
+  await logbook.recordings.markCutOff();
   if ('mode' in plan) return [plan.mode, null];
   const before = await logbook.journeys.get(plan.continueId);
   if (before === null) throw new Refusal('missing');
@@ -43,7 +44,7 @@ export async function setOff(
   if (access !== 'granted') return access;
   await handset.backgroundWarning.prepare();
   const [mode, before] = await resolve(equipment, plan);
-  const timeLine = createTimeLine(clock, (before?.endedAt ?? -Infinity) + 1);
+  const timeLine = createTimeLine(clock, before ? lastMomentOf(before) + 1 : -Infinity);
   const openedAt = timeLine.now();
   const watch = await holdWatch(gps, mode).catch(gpsFailed);
   if (typeof watch === 'string') return watch;

@@ -3,6 +3,8 @@ import type { Clock } from '../time/clock';
 const DAY_MS = 86_400_000;
 /** How far a GPS's time may be from the time line before it is taken to be on another clock. */
 const TOLERANCE_MS = 5000;
+/** Fixes that were held up come in a rush. Those of another clock stay equally far behind. */
+const STEADY = { fixes: 3, forMs: 2000, withinMs: 500 };
 
 /** A journey's one time line, which never runs backwards whatever the phone's clock does. */
 export interface TimeLine {
@@ -13,34 +15,63 @@ export interface TimeLine {
   ofTimeOfDay: (timeOfDayMs: number) => number;
 }
 
-/** It starts at the wall clock, or at `notBefore` when a journey that is continued ended later. */
-export function createTimeLine(clock: Clock, notBefore = -Infinity): TimeLine {
-  const originMs = Math.max(0, notBefore - clock.now()) - clock.steppedBackMs();
-  const aheadOfWallMs = (): number => originMs + clock.steppedBackMs();
-  const now = (): number => Math.round(clock.steadyNow() + originMs);
-  let stampsAheadMs = 0;
-  let receiverShiftMs = 0;
+/** Gives a function that takes each fix of one GPS, and says whether its clock runs behind. */
+function watchLag(): (t: number, present: number) => boolean {
+  let run = { lagMs: 0, since: 0, fixes: 0 };
+  return (t, present) => {
+    const lagMs = present - t;
+    if (Math.abs(lagMs - run.lagMs) > STEADY.withinMs) run = { lagMs, since: present, fixes: 0 };
+    run.fixes++;
+    return lagMs > TOLERANCE_MS && run.fixes >= STEADY.fixes && present - run.since >= STEADY.forMs;
+  };
+}
 
-  function ofStamp(stamp: number): number {
+function placeStamps(clock: Clock, now: () => number, shiftMs: number): TimeLine['ofStamp'] {
+  const runsBehind = watchLag();
+  let steppedWhenAnchoredMs = clock.steppedBackMs();
+  let aheadRunning = 0;
+
+  return (stamp) => {
     const present = now();
+    const stepMs = clock.steppedBackMs() - steppedWhenAnchoredMs;
     // Some phones stamp fixes by the wall clock and others by GPS time, which no step touches.
-    const placed = [stamp + aheadOfWallMs(), stamp, stamp - stampsAheadMs].find(
-      (t) => t <= present + TOLERANCE_MS,
+    const t = [stamp + shiftMs + stepMs, stamp + shiftMs].find(
+      (placed) => placed <= present + TOLERANCE_MS,
     );
-    if (placed !== undefined) return placed;
-    stampsAheadMs = stamp - present;
+    aheadRunning = t === undefined ? aheadRunning + 1 : 0;
+    // One wild stamp must not move those that follow it.
+    const onAnotherClock = t === undefined ? aheadRunning > 1 : runsBehind(t, present);
+    if (!onAnotherClock) return t ?? present;
+    shiftMs = present - stamp;
+    steppedWhenAnchoredMs += stepMs;
     return present;
-  }
+  };
+}
 
-  function ofTimeOfDay(timeOfDayMs: number): number {
+function placeTimesOfDay(now: () => number): TimeLine['ofTimeOfDay'] {
+  const runsBehind = watchLag();
+  let shiftMs = 0;
+  let previousT = now() - 1;
+
+  return (timeOfDayMs) => {
     const present = now();
     const nearest = (t: number): number => t + DAY_MS * Math.round((present - t) / DAY_MS);
     const fits = (t: number): boolean => Math.abs(nearest(t) - present) <= TOLERANCE_MS;
-    if (!fits(timeOfDayMs + receiverShiftMs)) {
-      receiverShiftMs = fits(timeOfDayMs) ? 0 : present - nearest(timeOfDayMs);
-    }
-    return nearest(timeOfDayMs + receiverShiftMs);
-  }
+    const t = nearest(timeOfDayMs + shiftMs);
+    const wasHeldUp = !runsBehind(t, present) && t > previousT && t < present;
+    if (!fits(t) && !wasHeldUp) shiftMs = fits(timeOfDayMs) ? 0 : present - nearest(timeOfDayMs);
+    return (previousT = nearest(timeOfDayMs + shiftMs));
+  };
+}
 
-  return { now, ofStamp, ofTimeOfDay };
+/** It starts at the wall clock, or at `notBefore` when a journey that is continued ended later. */
+export function createTimeLine(clock: Clock, notBefore: number): TimeLine {
+  const aheadOfWallMs = Math.max(0, notBefore - clock.now());
+  const originMs = aheadOfWallMs - clock.steppedBackMs();
+  const now = (): number => Math.round(clock.steadyNow() + originMs);
+  return {
+    now,
+    ofStamp: placeStamps(clock, now, aheadOfWallMs),
+    ofTimeOfDay: placeTimesOfDay(now),
+  };
 }

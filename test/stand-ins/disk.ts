@@ -16,11 +16,11 @@ export interface SimulatedDisk extends Storage {
 /** Real storage on a disk that can be filled: whatever needs new space then fails. */
 export function createSimulatedDisk({ database, files }: Storage): SimulatedDisk {
   const space = createLive<keyof typeof FREE_BYTES>('roomy');
-  const unlessFull = <T>(grows: boolean, write: () => Promise<T>): Promise<T> =>
-    grows && space.get() === 'full'
+  const unlessFull = <T>(needsSpace: boolean, write: () => Promise<T>): Promise<T> =>
+    needsSpace && space.get() === 'full'
       ? Promise.reject(new Error('database or disk is full'))
       : write();
-  const inserts = (sql: string): boolean => sql.startsWith('INSERT');
+  const grows = (sql: string): boolean => /^(INSERT|UPDATE journey)/.test(sql);
 
   return {
     space,
@@ -30,9 +30,9 @@ export function createSimulatedDisk({ database, files }: Storage): SimulatedDisk
         const connection = await database.open();
         return {
           ...connection,
-          run: (sql, params) => unlessFull(inserts(sql), () => connection.run(sql, params)),
+          run: (sql, params) => unlessFull(grows(sql), () => connection.run(sql, params)),
           all: <Row>(sql: string, params: SqlValue[]) =>
-            unlessFull(inserts(sql), () => connection.all<Row>(sql, params)),
+            unlessFull(grows(sql), () => connection.all<Row>(sql, params)),
         };
       },
     },

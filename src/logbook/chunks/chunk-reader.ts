@@ -1,4 +1,4 @@
-import { pageWithin, sampleCount, type Page } from '../../journey/page';
+import { lastTimeOf, pageWithin, sampleCount, type Page } from '../../journey/page';
 import type { Span } from '../../journey/span';
 import { isDamage, type Database } from '../sql/database';
 import { decodeChunk, type Chunk } from './chunk-codec';
@@ -53,6 +53,8 @@ export async function* readPages(
 ): AsyncGenerator<Page> {
   const { coveringT } = await chunksAround(database, track, window.from);
   let from = (coveringT ?? window.from) - 1;
+  // A late fix can split a chunk that has been read, and its second half then turns up again.
+  const unread = { ...window };
   for (;;) {
     const rows = await rowsAfter(database, track, { from, to: window.to }, CHUNKS_PER_QUERY);
     if (rows.length === 0) return;
@@ -60,8 +62,10 @@ export async function* readPages(
       from = row.firstT;
       const whole = decodeChunk(row);
       if (whole === null) onDamage?.();
-      const page = whole && pageWithin(whole, window);
-      if (page && sampleCount(page) > 0) yield page;
+      const page = whole && pageWithin(whole, unread);
+      if (!page || sampleCount(page) === 0) continue;
+      unread.from = lastTimeOf(page) + 1;
+      yield page;
     }
   }
 }
