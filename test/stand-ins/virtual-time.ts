@@ -16,6 +16,8 @@ export interface VirtualTime {
   freezeTimers: (frozen: boolean) => void;
   /** Steps the phone's wall clock. */
   stepWallClock: (ms: number) => void;
+  /** How many timers the app has set. */
+  timerCount: () => number;
 }
 
 interface Timer {
@@ -78,5 +80,6 @@ export function createVirtualTime(startAt: number, utcOffsetMin = localOffsetMin
     stepWallClock(ms) {
       wallStepMs += ms;
     },
+    timerCount: () => [...timers].filter(({ freezes }) => freezes).length,
   };
 }
