@@ -1,11 +1,11 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CalibrationRefusal } from '../../sensors/motion/calibration';
 import { Button } from '../design/Button';
-import { Notice } from '../design/Notice';
 import { Page } from '../design/Page';
 import { Row } from '../design/Row';
-import { SPACE } from '../design/tokens';
+import { Text } from '../design/Text';
+import { SPACE, type Tone } from '../design/tokens';
 import { useApp } from '../state/app-context';
 import { useAttempt } from '../state/use-attempt';
 import { useLive } from '../state/use-live';
@@ -13,11 +13,11 @@ import { AircraftView } from './AircraftView';
 
 type Outcome = 'calibrated' | 'reset' | CalibrationRefusal;
 
-const OUTCOMES: Record<Outcome, ComponentProps<typeof Notice>> = {
-  calibrated: { urgency: 'ink', title: 'Calibrated', detail: 'This position now counts as level.' },
-  reset: { urgency: 'ink', title: 'Calibration reset', detail: 'Lying face up counts as level.' },
-  notStill: { title: 'The phone was not still', detail: 'Nothing has changed. Try again.' },
-  noAccelerometer: { title: 'No motion readings', detail: 'The phone gave nothing to calibrate.' },
+const OUTCOMES: Record<Outcome, { tone: Tone; words: string }> = {
+  calibrated: { tone: 'ink', words: 'Calibrated. This now counts as level.' },
+  reset: { tone: 'ink', words: 'Reset. Lying face up counts as level.' },
+  notStill: { tone: 'caution', words: 'The phone was not still. Try again.' },
+  noAccelerometer: { tone: 'caution', words: 'The phone gave no motion readings.' },
 };
 
 export function CalibrationScreen(): ReactNode {
@@ -42,13 +42,18 @@ export function CalibrationScreen(): ReactNode {
   }
 
   function reset(): void {
-    setOutcome('reset');
-    attempt(logbook.settings.update({ calibPitch: 0, calibRoll: 0 }));
+    attempt(
+      logbook.settings.update({ calibPitch: 0, calibRoll: 0 }).then(() => setOutcome('reset')),
+    );
   }
 
   const footer = (
     <>
-      {outcome && <Notice {...OUTCOMES[outcome]} />}
+      {outcome && (
+        <Text role="alert" variant="label" tone={OUTCOMES[outcome].tone}>
+          {OUTCOMES[outcome].words}
+        </Text>
+      )}
       <View style={styles.buttons}>
         {isCalibrated && <Button label="Reset" disabled={measuring} onPress={reset} />}
         <Button
@@ -64,7 +69,9 @@ export function CalibrationScreen(): ReactNode {
   return (
     <Page title="Plane calibration" footer={footer}>
       <View style={styles.columns}>
-        <AircraftView style={[styles.column, styles.aircraft]} />
+        <View style={styles.column}>
+          <AircraftView style={styles.aircraft} />
+        </View>
         <View style={styles.column}>
           <Row icon="spirit-level" title="Park on level ground" detail="Leave the engine off." />
           <Row
@@ -87,7 +94,7 @@ const styles = StyleSheet.create({
   // Side by side where both fit, as in landscape.
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.l },
   column: { flexGrow: 1, flexBasis: 220, gap: SPACE.m },
-  aircraft: { height: 200 },
+  aircraft: { width: '100%', aspectRatio: 1.5 },
   buttons: { flexDirection: 'row', gap: SPACE.s },
   calibrate: { flex: 1 },
 });

@@ -1,10 +1,11 @@
-import { Canvas, Group, Vertices } from '@shopify/react-native-skia';
+import { Canvas, Group, LinearGradient, vec, Vertices } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { usePalette } from '../design/theme';
 import type { Size } from '../design/use-size';
 import { Horizon } from './Horizon';
+import { FINISHES } from './mesh';
 import { project } from './projection';
 import { DAY_SCENERY, NIGHT_SCENERY } from './scenery';
 import type { Pose } from './use-attitude';
@@ -16,13 +17,13 @@ const ZOOM = PixelRatio.get() < 2 ? 2 : 1;
 
 export function Scene({ size, pose }: { size: Size; pose: Pose }): ReactNode {
   const scenery = usePalette().night ? NIGHT_SCENERY : DAY_SCENERY;
-  const { shades } = scenery;
+  const stops = FINISHES.flatMap((finish) => scenery.shades[finish]);
   const { pitchDeg, rollDeg } = pose;
   const picture = useDerivedValue(() =>
-    project({ pitchDeg: pitchDeg.get(), rollDeg: rollDeg.get() }, shades),
+    project({ pitchDeg: pitchDeg.get(), rollDeg: rollDeg.get() }),
   );
   const vertices = useDerivedValue(() => picture.get().vertices);
-  const colours = useDerivedValue(() => picture.get().colours);
+  const shades = useDerivedValue(() => picture.get().shades);
   const propeller = useDerivedValue(() => picture.get().propeller);
 
   const [width, height] = [size.width * ZOOM, size.height * ZOOM];
@@ -33,7 +34,9 @@ export function Scene({ size, pose }: { size: Size; pose: Pose }): ReactNode {
         <Horizon size={{ width, height }} scenery={scenery} />
         <Group transform={[{ translateX: width / 2 }, { translateY: height / 2 }, { scale }]}>
           <Vertices vertices={propeller} mode="triangleFan" color={scenery.propeller} />
-          <Vertices vertices={vertices} colors={colours} />
+          <Vertices vertices={vertices} textures={shades}>
+            <LinearGradient start={vec(0, 0)} end={vec(stops.length - 1, 0)} colors={stops} />
+          </Vertices>
         </Group>
       </Canvas>
     </View>

@@ -3,7 +3,8 @@ import { vec3 } from 'gl-matrix';
 /** In metres: towards the right wing, the nose and the roof. */
 export type Vector = [x: number, y: number, z: number];
 
-export type Finish = 'body' | 'trim' | 'glass';
+export const FINISHES = ['body', 'trim', 'glass'] as const;
+export type Finish = (typeof FINISHES)[number];
 
 export interface Mesh {
   corners: { position: Vector; normal: Vector }[];

@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../../journey/geodesy';
 import type { Attitude } from '../../sensors/motion/mount';
 import { AIRFRAME, PROPELLER_DISC } from './airframe';
-import type { Finish, Vector } from './mesh';
+import { FINISHES, type Vector } from './mesh';
 
 const CAMERA_DISTANCE_M = 24;
 const CAMERA_ELEVATION = 17 * RADIANS_PER_DEGREE;
@@ -16,10 +16,11 @@ interface Spot {
   depth: number;
 }
 
-interface Picture<Colour> {
+interface Picture {
   /** Three to a triangle, the farthest first. */
   vertices: Spot[];
-  colours: Colour[];
+  /** For each vertex, a place on a gradient with a stop for each finish in shadow, then in sun. */
+  shades: { x: number; y: number }[];
   propeller: Spot[];
 }
 
@@ -54,11 +55,8 @@ function cameraFor(attitude: Attitude): (position: Vector) => Spot {
   };
 }
 
-/** The aircraft from behind and a little above. `shades` go from shadow to full sun. */
-export function project<Colour>(
-  attitude: Attitude,
-  shades: Record<Finish, Colour[]>,
-): Picture<Colour> {
+/** The aircraft from behind and a little above. */
+export function project(attitude: Attitude): Picture {
   'worklet';
   const see = cameraFor(attitude);
   const sun = asSeenOnBoard(SUN, attitude);
@@ -76,17 +74,17 @@ export function project<Colour>(
       visible.push({ corners, finish, depth: a.depth + b.depth + c.depth + d.depth });
   }
 
-  const picture: Picture<Colour> = {
+  const picture: Picture = {
     vertices: [],
-    colours: [],
+    shades: [],
     propeller: PROPELLER_DISC.map(see),
   };
   for (const { corners, finish } of visible.sort((a, b) => b.depth - a.depth)) {
-    const ramp = shades[finish];
+    const shadowStop = 2 * FINISHES.indexOf(finish);
     for (const turn of TWO_TRIANGLES) {
       const corner = corners[turn];
       picture.vertices.push(spots[corner]!);
-      picture.colours.push(ramp[Math.round(lights[corner]! * (ramp.length - 1))]!);
+      picture.shades.push({ x: shadowStop + lights[corner]!, y: 0 });
     }
   }
   return picture;

@@ -51,7 +51,8 @@ export function DevicesScreen(): ReactNode {
   const { radio, scan, hint, places } = useScan();
   const asking = useLive(cuffLoop.state, (state) => state.asking);
   const radioOn = radio === 'on';
-  const scanning = scan === 'scanning';
+  const scanning = scan === 'scanning' || radio === 'unknown';
+  const scanned = radioOn && scan === 'idle';
 
   const rowsOf = (wanted: Group): ReactNode[] =>
     places
@@ -61,10 +62,10 @@ export function DevicesScreen(): ReactNode {
   const scanButton = <Button kind="plain" icon="refresh" label="Scan" onPress={accessories.scan} />;
 
   return (
-    <Page title="Devices" actions={scanning ? <Scanning /> : radioOn && scanButton}>
+    <Page title="Devices" actions={scanning ? <Scanning /> : scanned && scanButton}>
       <ScanNotice radio={radio} scan={scan} />
       {saved.length > 0 && <Section title="Saved">{saved}</Section>}
-      {radioOn && (
+      {(scanning || scanned) && (
         <>
           <Section title="Nearby">
             {nearby}

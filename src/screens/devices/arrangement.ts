@@ -17,7 +17,7 @@ function groupOf({ saved, kinds, hint }: Accessory, before?: Group): Group {
  * Newcomers go last, and a device keeps the place that it had `before`, even once it is saved.
  * So the row that a finger is heading for stays where it is.
  */
-export function arrange(devices: Accessory[], before: Place[] = []): Place[] {
+export function arrange(devices: Accessory[], before: Place[]): Place[] {
   const groups = new Map(before.map(({ device, group }) => [device.id, group]));
   const places = new Map(
     devices.map((device) => [device.id, { device, group: groupOf(device, groups.get(device.id)) }]),

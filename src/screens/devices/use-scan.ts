@@ -9,10 +9,12 @@ interface Scan extends DeviceList {
   places: Place[];
 }
 
-const scanOf = (devices: DeviceList, before?: Scan): Scan => ({
-  ...devices,
-  places: arrange(devices.list, before?.places),
-});
+/** Rows keep their places until the radio changes, or a scan begins or fails. */
+function scanOf(devices: DeviceList, before?: Scan): Scan {
+  const { radio, scan, list } = devices;
+  const goesOn = radio === before?.radio && (scan === before.scan || scan === 'idle');
+  return { ...devices, places: arrange(list, goesOn ? before.places : []) };
+}
 
 /** Scans and follows the devices while the screen has the focus, and does nothing otherwise. */
 export function useScan(): Scan {
