@@ -6,6 +6,7 @@ import type { ListedJourney } from '../../logbook/journey-list';
 import { Text } from '../design/Text';
 import { SPACE } from '../design/tokens';
 import { useFormat } from '../wording/format';
+import { FrozenWhileCovered } from './FrozenWhileCovered';
 import { ListRow, type RowActions } from './ListRow';
 import { underMonths, type ListItem } from './month-groups';
 
@@ -50,19 +51,21 @@ export function MonthList({
   );
 
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      ListHeaderComponent={top}
-      ListEmptyComponent={whenEmpty}
-      onEndReached={onNearEnd}
-      onEndReachedThreshold={SCREENS_READ_AHEAD}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <FrozenWhileCovered>
+      <FlashList
+        ref={list}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        ListHeaderComponent={top}
+        ListEmptyComponent={whenEmpty}
+        onEndReached={onNearEnd}
+        onEndReachedThreshold={SCREENS_READ_AHEAD}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </FrozenWhileCovered>
   );
 }
 

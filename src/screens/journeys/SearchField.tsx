@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '../design/Icon';
 import { IconButton } from '../design/IconButton';
@@ -15,8 +15,11 @@ interface Props {
 
 export function SearchField({ text, onChange }: Props): ReactNode {
   const { raised, ink, muted, accent, night } = usePalette();
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.field, { backgroundColor: raised }]}>
+    <View
+      style={[styles.field, { backgroundColor: raised, borderColor: focused ? accent : raised }]}
+    >
       <Icon name="magnify" tone="muted" />
       <TextInput
         role="searchbox"
@@ -31,6 +34,8 @@ export function SearchField({ text, onChange }: Props): ReactNode {
         maxLength={LONGEST_SEARCH}
         value={text}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={[styles.input, { color: ink }]}
       />
       {text !== '' && (
@@ -44,13 +49,16 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACE.m,
+    paddingLeft: SPACE.s,
+    borderWidth: 2,
     borderRadius: RADIUS.control,
   },
   // With a line height, iOS sets a field's text off centre.
   input: {
     flex: 1,
     minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: SPACE.s,
     fontFamily: FONTS.regular,
