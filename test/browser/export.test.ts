@@ -120,5 +120,5 @@ test('a private export has nothing near home, and no heart rate, in any format',
       expect(Math.min(...positions.map((each) => haversineM(end, each)))).toBeGreaterThan(200);
     expect(file.name + textOf(file)).not.toMatch(new RegExp(`Elm|${town}|\\bhr\\b`));
   }
-  await expect(app.text('Start and end hidden · No health readings')).toHaveCount(4);
+  await expect(app.text('Start and end hidden No health readings')).toHaveCount(4);
 });

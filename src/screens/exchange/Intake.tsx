@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FileOutcome } from '../../exchange/import/outcome';
 import { Cancelled } from '../../time/progress';
 import { useToast } from '../design/Toasts';
@@ -19,7 +19,7 @@ export function Intake({ kind, children }: Props): ReactNode {
   const { files, importer, backups } = useApp();
   const attempt = useAttempt();
   const toast = useToast();
-  const picking = useRef(false);
+  const [picking, setPicking] = useState(false);
   const work = useWork();
   const [outcomes, setOutcomes] = useState<FileOutcome[] | null>(null);
   const [title, take] =
@@ -32,9 +32,9 @@ export function Intake({ kind, children }: Props): ReactNode {
 
   async function pickAndTake(): Promise<void> {
     // The picker takes a moment to appear, and refuses a second tap with an error.
-    if (picking.current) return;
-    picking.current = true;
-    const picked = await files.pick().finally(() => (picking.current = false));
+    if (picking) return;
+    setPicking(true);
+    const picked = await files.pick().finally(() => setPicking(false));
     if (picked.length === 0) return;
     work.run(title, (progress) => take(picked, progress).catch(tellIfCancelled), setOutcomes);
   }

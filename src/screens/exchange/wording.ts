@@ -15,15 +15,12 @@ function sizeOf(format: Format, bytes: number): string {
     : `${format.number(bytes / 1e6, 1)} MB`;
 }
 
-/** Its size and date, and on a second line what a private one left out. */
+/** Its size and date, and then a line for each thing that a private one left out. */
 export function describeFile(format: Format, file: ExportFile): string {
   const { sizeBytes, createdAt, endsHidden, healthLeftOut } = file;
   const made = listed([sizeOf(format, sizeBytes), format.date(createdAt)]);
-  const leftOut = listed([
-    endsHidden && 'Start and end hidden',
-    healthLeftOut && 'No health readings',
-  ]);
-  return `${made}\n${leftOut}`.trim();
+  const leftOut = [endsHidden && 'Start and end hidden', healthLeftOut && 'No health readings'];
+  return [made, ...leftOut].filter(Boolean).join('\n');
 }
 
 /** What a file gave. Empty when it gave nothing. */
