@@ -40,7 +40,7 @@ export function columnsOf(buckets: Buckets, count: number): number[] {
     const to = Math.max(from + 1, Math.floor((column + 1) * share));
     const { least, greatest } = extremesOf(slice(from, to));
     if (least > greatest) return null;
-    const around = extremesOf(slice(from - 1, to + 1));
+    const around = extremesOf(slice(from - 1, from), slice(to, to + 1));
     return least + greatest >= around.least + around.greatest ? greatest : least;
   });
   const columns = picked.map((_, column) => nearestKnown(picked, column));

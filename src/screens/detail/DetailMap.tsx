@@ -8,30 +8,17 @@ import type { Trace } from '../../journey/trace';
 import type { Cursor } from '../charts/cursor';
 import { usePalette } from '../design/theme';
 import { SPACE } from '../design/tokens';
+import { CursorPin } from '../map/CursorPin';
 import { Legend } from '../map/Legend';
 import { MapButton } from '../map/MapButton';
-import { Pin } from '../map/Pin';
 import { plainStroke, shadedStroke } from '../map/shading';
 import { TrackMap } from '../map/TrackMap';
 import { EndPins, MarkerPins } from '../map/TrackPins';
 import { useScreens } from '../navigation/routes';
-import { useLive } from '../state/use-live';
 import type { Colouring } from './ColourChoice';
 import { NoTrack } from './NoTrack';
 import { watched, type OpenedJourney } from './opened-journey';
 import { useSlowQuery } from './use-slow-query';
-
-function CursorPin({ cursor }: { cursor: Cursor }): ReactNode {
-  const { accent, ground, ink } = usePalette();
-  const vertex = useLive(cursor.moment, (moment) => moment?.vertex);
-  const shape = {
-    borderWidth: 3,
-    borderColor: ground,
-    backgroundColor: accent,
-    boxShadow: `0 0 0 2px ${ink}`,
-  };
-  return vertex && <Pin at={vertex} label="Position at the cursor" size={18} shape={shape} />;
-}
 
 /** The overview's line, until a closer one of the area has been read. */
 function useLine(trace: Trace, area: Area | null): Vertex[] {

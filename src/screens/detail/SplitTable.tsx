@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { roundTo } from '../../journey/rounding';
 import type { Split } from '../../journey/splits';
 import { Text } from '../design/Text';
 import { usePalette } from '../design/theme';
@@ -9,8 +10,9 @@ import type { Quantity } from '../wording/quantities';
 
 interface Props {
   splits: Split[];
-  /** The distance whose time is given as the pace. Null shows the speed instead. */
-  paceOverM: number | null;
+  /** The length of a kilometre, mile or nautical mile. */
+  unitM: number;
+  asPace: boolean;
   hasAltitude: boolean;
 }
 
@@ -20,20 +22,23 @@ interface Column {
   read: (split: Split) => Quantity;
 }
 
-function columnsFor({ paceOverM, hasAltitude }: Props, format: Format): Column[] {
+function columnsFor({ unitM, asPace, hasAltitude }: Props, format: Format): Column[] {
   const { distance, speed, height } = format;
   const time = (seconds: number): Quantity => format.duration(Math.round(seconds));
+  const end = ({ endM }: Split): Quantity => {
+    const count = roundTo(endM / unitM, 1000);
+    return { ...distance(endM), ...(Number.isInteger(count) && { figure: format.number(count) }) };
+  };
+  const pace: Column = {
+    name: 'Pace',
+    unit: `per ${distance(0).unit}`,
+    read: ({ speedMs }) => (speedMs ? time(unitM / speedMs) : speed(null)),
+  };
   const rise: Column = { name: 'Rise', unit: height(0).unit, read: ({ riseM }) => height(riseM) };
   return [
-    { name: 'To', unit: distance(0).unit, read: ({ endM }) => distance(endM) },
+    { name: 'To', unit: distance(0).unit, read: end },
     { name: 'Time', unit: 'moving', read: ({ movingS }) => time(movingS) },
-    paceOverM === null
-      ? { name: 'Speed', unit: speed(0).unit, read: ({ speedMs }) => speed(speedMs) }
-      : {
-          name: 'Pace',
-          unit: `per ${distance(0).unit}`,
-          read: ({ speedMs }) => (speedMs ? time(paceOverM / speedMs) : speed(null)),
-        },
+    asPace ? pace : { name: 'Speed', unit: speed(0).unit, read: ({ speedMs }) => speed(speedMs) },
     ...(hasAltitude ? [rise] : []),
   ];
 }

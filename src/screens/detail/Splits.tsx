@@ -42,7 +42,8 @@ function ReadSplits({
   return (
     <SplitTable
       splits={query.value}
-      paceOverM={journey.mode === 'foot' ? unitM : null}
+      unitM={unitM}
+      asPace={journey.mode === 'foot'}
       hasAltitude={'altitude' in trace.charts}
     />
   );

@@ -9,7 +9,8 @@ import { useFormat, type Format } from '../wording/format';
 import type { Quantity } from '../wording/quantities';
 
 const LEADING = { columns: 2, size: 36 };
-const OTHERS = { columns: 3, size: 20 };
+const OTHERS = { columns: 3, size: 22 };
+const UNIT_LETTER_DP = 10;
 
 interface Props {
   journey: Journey;
@@ -40,7 +41,7 @@ export function Statistics(props: Props): ReactNode {
   return (
     <View onLayout={onLayout} style={styles.grid}>
       {room &&
-        statistics.map(([name, { text, spoken }], index) => {
+        statistics.map(([name, { figure, unit, spoken }], index) => {
           const { columns, size } = index < LEADING.columns ? LEADING : OTHERS;
           const width = Math.floor(room.width / columns);
           return (
@@ -51,9 +52,14 @@ export function Statistics(props: Props): ReactNode {
               aria-label={`${name}: ${spoken}`}
               style={{ width }}
             >
-              <FittedText size={size} width={width - SPACE.s}>
-                {text}
-              </FittedText>
+              <View style={styles.quantity}>
+                <FittedText size={size} width={width - SPACE.s - unit.length * UNIT_LETTER_DP}>
+                  {figure}
+                </FittedText>
+                <Text variant="caption" tone="muted" allowFontScaling={false}>
+                  {unit}
+                </Text>
+              </View>
               <Text variant="fine" tone="muted">
                 {name}
               </Text>
@@ -66,4 +72,5 @@ export function Statistics(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.m },
+  quantity: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs },
 });

@@ -50,14 +50,20 @@ function PairChoice({ opened, pairs }: EditorProps & { pairs: Pair[] }): ReactNo
 
   function rowOf(pair: Pair): ReactNode {
     const isBefore = pair.later.id === opened.journey.id;
-    const { id, name, mode, distanceM } = isBefore ? pair.earlier : pair.later;
-    const when = `${format.roughDuration(secondsApart(pair))} ${isBefore ? 'before' : 'after'}`;
+    const { id, name, mode, distanceM, startedAt, utcOffsetMin } = isBefore
+      ? pair.earlier
+      : pair.later;
+    const facts = [
+      isBefore ? 'Before' : 'After',
+      `${format.shortDay(startedAt, utcOffsetMin)} ${format.time(startedAt, utcOffsetMin)}`,
+      format.distance(distanceM).text,
+    ];
     return (
       <RadioRow
         key={id}
         icon={MODE_ICONS[mode]}
         title={name}
-        detail={`${when} · ${format.distance(distanceM).text}`}
+        detail={facts.join(' · ')}
         checked={pair.earlier.id === earlier.id}
         onChange={() => setChosen(pair)}
       />
@@ -76,7 +82,7 @@ function PairChoice({ opened, pairs }: EditorProps & { pairs: Pair[] }): ReactNo
         {pairs.map(rowOf)}
       </View>
       <Text variant="note" tone="muted">
-        The time between them becomes a pause.
+        The {format.roughDuration(secondsApart(chosen))} between them will be a pause.
         {earlier.mode !== later.mode && ` The mode will be ${MODE_LABELS[earlier.mode]}.`}
       </Text>
     </EditPage>

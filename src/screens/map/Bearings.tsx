@@ -1,11 +1,12 @@
 import { useCallback, type ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
-import { haversineM, RADIANS_PER_DEGREE } from '../../journey/geodesy';
+import { haversineM, RADIANS_PER_DEGREE, type Position } from '../../journey/geodesy';
 import type { Place } from '../../places/gazetteer';
 import { usePalette } from '../design/theme';
 import { useApp } from '../state/app-context';
 import { useQuery } from '../state/use-query';
 import { useFormat, type Format } from '../wording/format';
+import { labelsFor } from './labels';
 import type { Camera } from './map-view';
 import { MapText } from './MapText';
 import { Pin } from './Pin';
@@ -21,31 +22,32 @@ function wayFrom(place: Place, camera: Camera, pane: Pane, format: Format): stri
 }
 
 interface Props {
+  line: Position[];
   camera: Camera;
   pane: Pane;
   noteStyle: StyleProp<TextStyle>;
 }
 
 /** Says where on the bare grid one is: by the places in view, or else by the nearest one. */
-export function Bearings({ camera, pane, noteStyle }: Props): ReactNode {
+export function Bearings({ line, camera, pane, noteStyle }: Props): ReactNode {
   const { places } = useApp();
   const { muted } = usePalette();
   const format = useFormat();
   const { value: found } = useQuery(
     useCallback(async () => {
       const nearby = await places.placesIn(clearBounds(camera, pane));
-      return { nearby, way: nearby[0] && wayFrom(nearby[0], camera, pane, format) };
-    }, [places, camera, pane, format]),
+      const way = nearby[0] && wayFrom(nearby[0], camera, pane, format);
+      return { way, labels: labelsFor(nearby, line, camera, pane) };
+    }, [places, line, camera, pane, format]),
   );
   return (
     <>
-      {found?.nearby.map((place) => (
+      {found?.labels.map(({ place, above }) => (
         <Pin
           key={`${place.lat},${place.lon}`}
           at={place}
           label={place.name}
-          caption={place.name}
-          captionTone="muted"
+          caption={{ text: place.name, tone: 'muted', above }}
           size={5}
           shape={{ backgroundColor: muted }}
         />

@@ -37,6 +37,9 @@ interface Props {
 /** Levels of zoom, beyond the whole track's, from which the overview's corners would show. */
 const CLOSE_UP_LEVELS = 0.5;
 
+/** Until its style has loaded, Android's map looks at 0°, 0°. */
+const ignore = (): void => undefined;
+
 function FramedMap({
   pane,
   line,
@@ -69,7 +72,7 @@ function FramedMap({
   }, [onCloseUp, resting, frame, pane]);
 
   return (
-    <PinBoard value={{ camera: steering.current, size: pane }}>
+    <PinBoard value={{ steering, pane }}>
       <View
         accessible
         role="img"
@@ -82,8 +85,8 @@ function FramedMap({
           mapStyle={mapStyle}
           goal={goal}
           drawings={[grid, track]}
-          onMove={steering.onMove}
-          onRest={steering.onRest}
+          onMove={drawn ? steering.onMove : ignore}
+          onRest={drawn ? steering.onRest : ignore}
           onDrawn={onDrawn}
           onFailure={onFailure}
         />
@@ -94,7 +97,7 @@ function FramedMap({
           <Credit />
         </View>
       ) : (
-        <Bearings camera={resting} pane={pane} noteStyle={styles.note} />
+        <Bearings line={line} camera={resting} pane={pane} noteStyle={styles.note} />
       )}
       {children}
       <View style={styles.keys}>

@@ -27,7 +27,7 @@ export function MarkerPins({ markers }: { markers: Marker[] }): ReactNode {
       key={index}
       at={marker}
       label={markerName(marker, index)}
-      caption={marker.name}
+      caption={{ text: marker.name }}
       size={24}
       shape={{ borderWidth: 2, borderColor: ground, backgroundColor: ink }}
     >

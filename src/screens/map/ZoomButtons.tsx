@@ -14,7 +14,7 @@ export function ZoomButtons({ steering, frame }: { steering: Steering; frame: Ca
       <MapButton label="Zoom out" icon="minus" onPress={() => zoom(-1)} />
       <MapButton
         label="Show the whole track"
-        icon="map-marker-path"
+        icon="fit-to-screen-outline"
         onPress={() => steering.goTo(frame)}
       />
     </View>

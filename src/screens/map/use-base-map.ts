@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { usePalette } from '../design/theme';
 import { useApp } from '../state/app-context';
@@ -5,7 +6,6 @@ import { useLive } from '../state/use-live';
 import { bareStyle } from './drawings';
 import type { MapViewProps } from './map-view';
 import { useMaps } from './maps-context';
-import { useIsFocused } from '@react-navigation/native';
 
 const PATIENCE_MS = 8000;
 
