@@ -64,9 +64,10 @@ function placeTimesOfDay(now: () => number): TimeLine['ofTimeOfDay'] {
   };
 }
 
-/** It starts at the wall clock, or at `notBefore` when a journey that is continued ended later. */
-export function createTimeLine(clock: Clock, notBefore: number): TimeLine {
-  const aheadOfWallMs = Math.max(0, notBefore - clock.now());
+/** It starts at the wall clock, or just after `continuesFrom` if the clock is behind that. */
+export function createTimeLine(clock: Clock, continuesFrom: number): TimeLine {
+  const behindMs = continuesFrom - clock.now();
+  const aheadOfWallMs = behindMs > 0 ? behindMs + 1 : 0;
   const originMs = aheadOfWallMs - clock.steppedBackMs();
   const now = (): number => Math.round(clock.steadyNow() + originMs);
   return {

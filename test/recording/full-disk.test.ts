@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { emptyPage, sampleCount } from '../../src/journey/page';
 import { createBatch, MOST_WAITING_SAMPLES } from '../../src/recording/batch';
-import { launch, range } from '../support/running-app';
+import { launch, range, testPhone } from '../support/running-app';
 import { point, reading } from '../support/samples';
 
 const alarm = (app) => app.recorder.alerts.get().cannotSave;
@@ -26,6 +26,19 @@ test('a disk that is full for a minute raises the alarm, is reported once, and c
   const { journey, seconds, markers } = await (await app.relaunch()).stored(id);
   expect(seconds).toEqual([...range(0, 15), ...range(21, 75)]);
   expect([markers.length, journey.durationS]).toEqual([1, 70]);
+});
+
+test('a write that SQLite itself fails halfway for lack of room is made good', async () => {
+  const phone = testPhone();
+  const connection = await phone.platform.database.open();
+  phone.platform.database.open = () => Promise.resolve(connection);
+  const app = await launch(phone);
+  await app.start();
+  await connection.exec('PRAGMA max_page_count = 1');
+  await app.wait(400);
+  expect(alarm(app)).toBe(true);
+  await connection.exec('PRAGMA max_page_count = 1000');
+  expect((await app.stop()).seconds).toEqual(range(0, 400));
 });
 
 test('Stop on a full disk keeps trying, refuses a new Start, and saves all once there is room', async () => {

@@ -65,6 +65,17 @@ test('Stop ends a pause', async () => {
   });
 });
 
+test('a kill after 103 fixes leaves all but the last two, and the journey ends at its last point', async () => {
+  const { app, id } = await twentySecondsIn(drive(0, 102));
+  await app.wait(82);
+  expect((await (await app.relaunch()).stored(id)).journey).toMatchObject({
+    state: 'interrupted',
+    pointCount: 101,
+    distanceM: expect.closeTo(1000, 0),
+    endedAt: at(100),
+  });
+});
+
 test('after a kill the journey is on offer, and continuing it makes a gap', async () => {
   const { app, id } = await twentySecondsIn();
   const next = await app.relaunch(80);
