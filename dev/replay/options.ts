@@ -5,6 +5,18 @@ import { MODES, type Mode } from '../../src/journey/journey';
 const USAGE =
   'Usage: npm run -s replay -- [--mode MODE] [--name TEXT] [--out DIR] [--db FILE] [--import] [FILE...]';
 
+const TEXT = { type: 'string' } as const;
+const SYNTAX = {
+  allowPositionals: true,
+  options: {
+    mode: TEXT,
+    name: TEXT,
+    out: TEXT,
+    db: TEXT,
+    import: { type: 'boolean', default: false },
+  },
+} as const;
+
 /** Paths are absolute. */
 export interface Options {
   files: string[];
@@ -18,19 +30,16 @@ export interface Options {
 /** npm moves to the project's root, and leaves the user's own folder in INIT_CWD. */
 const absolute = (path: string): string => resolve(String(process.env.INIT_CWD ?? '.'), path);
 
+function parse(args: string[]): ReturnType<typeof parseArgs<typeof SYNTAX>> {
+  try {
+    return parseArgs({ ...SYNTAX, args });
+  } catch {
+    throw new Error(USAGE);
+  }
+}
+
 export function readOptions(args: string[]): Options {
-  const text = { type: 'string' } as const;
-  const { values, positionals } = parseArgs({
-    args,
-    allowPositionals: true,
-    options: {
-      mode: text,
-      name: text,
-      out: text,
-      db: text,
-      import: { type: 'boolean', default: false },
-    },
-  });
+  const { values, positionals } = parse(args);
   const mode = MODES.find((known) => known === values.mode);
   if (values.mode !== undefined && !mode)
     throw new Error(`The mode must be one of ${MODES.join(', ')}, not "${values.mode}".`);

@@ -12,7 +12,14 @@ export interface Playback {
   log: NmeaLog | null;
 }
 
-export function playbackOf(points: Playback['points']): Playback {
+/** Fixes from before Start are dropped, which is right for one stale fix but not for a track. */
+function withEarliestFirst(points: Playback['points']): Playback['points'] {
+  const beforeFirst = points.filter(({ fix }) => fix.t < points[0]!.fix.t);
+  return beforeFirst.length > 1 ? [...points].sort((a, b) => a.fix.t - b.fix.t) : points;
+}
+
+export function playbackOf(given: Playback['points']): Playback {
+  const points = withEarliestFirst(given);
   const startAt = Math.round(points[0]?.fix.t ?? 0);
   let latestMs = 0;
   const momentsMs = points.map(
