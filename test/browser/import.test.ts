@@ -3,7 +3,8 @@ import { leg } from '../support/samples';
 import { test } from './support/driver';
 import { closeDialog, gpxOf, pickFiles } from './support/files';
 
-const ride = gpxOf(leg({ seconds: 300, speedMs: 8 }), { name: 'Lunch ride', type: 'cycling' });
+/** Long enough to be stored in many chunks. */
+const ride = gpxOf(leg({ seconds: 5000, speedMs: 8 }), { name: 'Lunch ride', type: 'cycling' });
 const cut = gpxOf(leg({ seconds: 300, speedMs: 1, startS: 9000 })).slice(0, -500);
 
 test('another app’s GPX imports beside a bad file, and adds nothing the second time', async ({
@@ -16,7 +17,7 @@ test('another app’s GPX imports beside a bad file, and adds nothing the second
     { name: 'walk.gpx', text: cut },
   ]);
   await expect(app.role('dialog', '1 journey added')).toBeVisible();
-  await expect(results).toHaveText([/walk\.gpx.*is cut short/, /ride\.gpx.*1 journey added/]);
+  await expect(results).toHaveText([/walk\.gpx.*is cut short/, /ride\.gpx.*1 journey added$/]);
   await app.expectAccessible();
   await app.tap('Open journey');
   await expect(app.role('heading', 'Lunch ride')).toBeVisible();
@@ -27,5 +28,5 @@ test('another app’s GPX imports beside a bad file, and adds nothing the second
   await expect(results).toHaveText([/again\.gpx.*1 journey already there/]);
   await closeDialog(app);
   await app.openTab('Journeys');
-  await expect(app.role('button', /^Lunch ride/)).toHaveAccessibleName(/Bicycle.*2\.40 km/);
+  await expect(app.role('button', /^Lunch ride/)).toHaveAccessibleName(/Bicycle.*40\.0 km/);
 });

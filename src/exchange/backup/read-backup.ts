@@ -5,7 +5,7 @@ import type { Logbook } from '../../logbook/logbook';
 import type { Progress } from '../../time/progress';
 import type { PickedFile } from '../files';
 import { blocksOf, textOf } from '../import/text/blocks';
-import { SAMPLES_PER_WRITE } from '../import/tracks/draft-track';
+import { intact, SAMPLES_PER_WRITE } from '../import/tracks/draft-track';
 import { giveWay } from '../give-way';
 import { createLineSplitter } from '../import/text/lines';
 import type { FileOutcome } from '../import/outcome';
@@ -73,7 +73,7 @@ function restoreJourney(
     if (end?.is !== 'journey-end' || end.chunks !== chunks || end.checksum !== checksum)
       return null;
     await draft.write(waiting);
-    return drafts.publish([await draft.finish(header, markers)], { byIdAlone: true });
+    return drafts.publish([intact(await draft.finish(header, markers))], { byIdAlone: true });
   });
 }
 

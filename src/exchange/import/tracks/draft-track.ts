@@ -2,7 +2,7 @@ import { emptyPage, sampleCount } from '../../../journey/page';
 import { toTrackPoint, type Fix, type Source } from '../../../journey/point';
 import { toReading, type SensorReading } from '../../../journey/reading';
 import type { Span } from '../../../journey/span';
-import type { Draft } from '../../../logbook/drafts';
+import type { Draft, FinishedDraft } from '../../../logbook/drafts';
 import { UNKNOWN_DEVICE, type TrackLabel } from '../finding';
 import { LIMITS } from '../limits';
 import { FileProblem } from '../problem';
@@ -29,6 +29,12 @@ export interface DraftTrack {
   flush: () => Promise<unknown>;
   /** Null for a track with nothing to make a journey of. */
   end: (label: TrackLabel) => Promise<WrittenTrack | null>;
+}
+
+/** Publishing what did not read back would pass half a journey off as whole. */
+export function intact(draft: FinishedDraft): FinishedDraft {
+  if (draft.damagedChunks > 0) throw new Error('A draft did not read back as it was written');
+  return draft;
 }
 
 const noTime = (): Span => ({ from: Infinity, to: -Infinity });

@@ -5,7 +5,7 @@ import { stepOf, type Progress } from '../../../time/progress';
 import { giveWay } from '../../give-way';
 import type { FileOutcome } from '../outcome';
 import type { Contents } from './contents';
-import type { WrittenTrack } from './draft-track';
+import { intact, type WrittenTrack } from './draft-track';
 import { modeOfSpeeds } from './mode';
 import { markersFor } from './waypoints';
 
@@ -58,7 +58,7 @@ export async function publishTracks(
     const step = stepOf(progress, index, tracks.length);
     const draft = await track.finish(headerOf(destination, track), markers, step);
     draft.header.mode = track.label.mode ?? modeOfSpeeds(draft.totals);
-    const [journey] = await destination.logbook.drafts.publish([draft]);
+    const [journey] = await destination.logbook.drafts.publish([intact(draft)]);
     if (journey) outcome.added.push(journey);
     else outcome.alreadyThere++;
     outcome.skippedPoints += track.validPoints - draft.totals.pointCount;
