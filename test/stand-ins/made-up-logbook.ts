@@ -16,7 +16,10 @@ const JOURNEYS_PER_PUBLISH = 100;
 /** As sparse as a track can be without gaps, so that thousands are quick to make. */
 const SPARSE_STEP_MS = 30_000;
 const HABITS: Mode[] = ['car', 'foot', 'bicycle', 'motorbike', 'car', 'boat', 'plane'];
+/** Making a route takes longer than storing a journey, so each is travelled many times. */
+const ROUTE_COUNT = 12 * HABITS.length;
 
+const routes: Route[] = [];
 const pulse = createNoise(0, 'pulse');
 const hours = createNoise(0, 'hours');
 const lengths = createNoise(0, 'lengths');
@@ -64,7 +67,8 @@ async function fill(draft: Draft, plan: Plan, progress = unwatched): Promise<Fin
 /** Journeys by day, which lie closer together the more recent they are. */
 function everydayPlan(index: number, count: number, now: number): Plan {
   const mode = HABITS[index % HABITS.length]!;
-  const route = madeUpRoute(mode, index);
+  const seed = index % ROUTE_COUNT;
+  const route = (routes[seed] ??= madeUpRoute(mode, seed));
   const daysAgo = Math.floor(2 + index / 2 + 1000 * (index / count) ** 3);
   const localHour = (index % 2 === 0 ? 17 : 10) + 2 * hours(index);
   const midnight = (Math.floor(now / DAY_MS) - daysAgo) * DAY_MS - utcOffsetMinOf(route) * 60_000;

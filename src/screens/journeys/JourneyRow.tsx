@@ -17,30 +17,15 @@ const STATES = {
   interrupted: { word: 'Interrupted', tone: 'caution' },
 } as const;
 
-/** The duration and distance in words. Those of the recording come from the recorder. */
-function useFigures({ journey, summarised }: ListedJourney): string[] {
-  const { figures } = useApp().recorder;
-  const format = useFormat();
-  const recording = journey.state === 'recording';
-  const duration = useLive(figures, ({ elapsedS }) =>
-    recording ? format.duration(elapsedS).text : format.roughDuration(journey.durationS),
-  );
-  const distance = useLive(
-    figures,
-    (live) => format.distance((recording ? live : journey).distanceM).text,
-  );
-  return recording || summarised ? [duration, distance] : ['Working out figures…'];
-}
-
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
   listed: ListedJourney;
   /** Shown at the right. */
   children?: ReactNode;
 }
 
-export function JourneyRow({ listed, children, ...pressable }: Props): ReactNode {
+function RowWithFigures(props: Props & { figures: string[] }): ReactNode {
+  const { listed, figures, children, ...pressable } = props;
   const format = useFormat();
-  const figures = useFigures(listed);
   const { name, mode, state, startedAt, utcOffsetMin } = listed.journey;
   const started = [format.day(startedAt, utcOffsetMin), format.time(startedAt, utcOffsetMin)];
   const status = STATES[state];
@@ -54,7 +39,7 @@ export function JourneyRow({ listed, children, ...pressable }: Props): ReactNode
         <Outline path={listed.outline} otherwise={missing} />
       )}
       <View style={styles.words}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="note" tone="muted">
@@ -75,6 +60,24 @@ export function JourneyRow({ listed, children, ...pressable }: Props): ReactNode
       {children}
     </Touchable>
   );
+}
+
+function RecordingRow(props: Props): ReactNode {
+  const { figures } = useApp().recorder;
+  const format = useFormat();
+  const duration = useLive(figures, ({ elapsedS }) => format.duration(elapsedS).text);
+  const distance = useLive(figures, ({ distanceM }) => format.distance(distanceM).text);
+  return <RowWithFigures {...props} figures={[duration, distance]} />;
+}
+
+export function JourneyRow(props: Props): ReactNode {
+  const format = useFormat();
+  const { journey, summarised } = props.listed;
+  if (journey.state === 'recording') return <RecordingRow {...props} />;
+  const figures = summarised
+    ? [format.roughDuration(journey.durationS), format.distance(journey.distanceM).text]
+    : ['Working out figures…'];
+  return <RowWithFigures {...props} figures={figures} />;
 }
 
 const styles = StyleSheet.create({

@@ -33,7 +33,7 @@ export const JourneysHeader = memo(function JourneysHeader(props: Props): ReactN
         label="Select"
         icon="checkbox-multiple-marked-outline"
         disabled={!canSelect}
-        onPress={() => select.add([])}
+        onPress={select.begin}
       />
     </>
   );

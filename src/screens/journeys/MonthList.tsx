@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ListedJourney } from '../../logbook/journey-list';
 import { Text } from '../design/Text';
@@ -11,6 +11,8 @@ import { ListRow, type RowActions } from './ListRow';
 import { underMonths, type ListItem } from './month-groups';
 
 const SCREENS_READ_AHEAD = 2;
+/** The list opens with only the rows in view, laid out together and not two at a time. */
+const OPENING = { drawDistance: 0, overrideProps: { initialDrawBatchSize: 12 } };
 
 const keyOf = ({ key }: ListItem): string => key;
 const typeOf = ({ type }: ListItem): string => type;
@@ -36,6 +38,7 @@ export function MonthList({
   const format = useFormat();
   const items = useMemo(() => underMonths(rows), [rows]);
   const list = useRef<FlashListRef<ListItem>>(null);
+  const [scrolled, setScrolled] = useState(false);
   useScrollToTop(list);
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
@@ -53,6 +56,7 @@ export function MonthList({
   return (
     <FrozenWhileCovered>
       <FlashList
+        {...(!scrolled && { ...OPENING, onScroll: () => setScrolled(true) })}
         ref={list}
         data={items}
         renderItem={renderItem}

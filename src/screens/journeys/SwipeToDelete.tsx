@@ -44,7 +44,7 @@ export function SwipeToDelete({ enabled, onSwiped, children }: Props): ReactNode
     [enabled, offset, onSwiped],
   );
   return (
-    <View>
+    <>
       {swiping && (
         <View aria-hidden style={[styles.behind, { backgroundColor: warning }]}>
           <Text variant="label" tone="ground">
@@ -58,7 +58,7 @@ export function SwipeToDelete({ enabled, onSwiped, children }: Props): ReactNode
           {children(swiping)}
         </Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 }
 

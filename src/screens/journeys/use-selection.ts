@@ -5,13 +5,13 @@ import { BackHandler } from 'react-native';
 type Ids = ReadonlySet<string>;
 
 export interface Select {
-  /** Begins selecting, if need be. */
+  begin: () => void;
   add: (ids: string[]) => void;
   toggle: (id: string) => void;
   end: () => void;
 }
 
-function toggled(ids: Ids | null, id: string): Ids {
+function toggled(ids: Ids, id: string): Ids {
   const next = new Set(ids);
   if (!next.delete(id)) next.add(id);
   return next;
@@ -23,8 +23,9 @@ export function useSelection(): [Ids | null, Select] {
   const selecting = selected !== null;
   const select = useMemo<Select>(
     () => ({
-      add: (ids) => setSelected((old) => new Set([...(old ?? []), ...ids])),
-      toggle: (id) => setSelected((old) => toggled(old, id)),
+      begin: () => setSelected(new Set()),
+      add: (ids) => setSelected((old) => old && new Set([...old, ...ids])),
+      toggle: (id) => setSelected((old) => old && toggled(old, id)),
       end: () => setSelected(null),
     }),
     [],
