@@ -30,7 +30,7 @@ export interface Characteristic {
   write: (packet: Bytes, onDone: (written: boolean) => void) => void;
 }
 
-export interface ConnectionListener {
+interface ConnectionListener {
   onOpen: (characteristics: Characteristic[]) => void;
   /** The attempt failed or the link was lost. */
   onLost: () => void;

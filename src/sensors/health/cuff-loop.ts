@@ -11,7 +11,7 @@ const REMINDER_SHOWN_MS = 60_000;
 /** `stopped` is by the user, in the app or on the unit. */
 type CuffLoopEnd = 'stopped' | 'over-pressure' | 'failures' | 'link-lost';
 
-export interface CuffLoopState {
+interface CuffLoopState {
   /**
    * `unavailable`: no cuff that the phone can inflate is connected. `armed`: it begins with the
    * next recording. `held`: the recording is paused or the app is not in front.

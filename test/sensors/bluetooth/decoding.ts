@@ -4,7 +4,7 @@ export const fromHex = (hex) => Buffer.from(hex.replaceAll(' ', ''), 'hex').toSt
 export const toHex = (bytes) => Buffer.from(bytes, 'latin1').toString('hex');
 
 /** Cuts into packets of these sizes, over and over. */
-export function cut(bytes, sizes = [20]) {
+function cut(bytes, sizes = [20]) {
   const packets = [];
   for (let at = 0; at < bytes.length; at += packets.at(-1).length) {
     packets.push(bytes.slice(at, at + sizes[packets.length % sizes.length]));
