@@ -42,12 +42,12 @@ export function Bearings({ line, camera, pane, noteStyle }: Props): ReactNode {
   );
   return (
     <>
-      {found?.labels.map(({ place, above }) => (
+      {found?.labels.map(({ place, ...placing }) => (
         <Pin
           key={`${place.lat},${place.lon}`}
           at={place}
           label={place.name}
-          caption={{ text: place.name, tone: 'muted', above }}
+          caption={{ text: place.name, tone: 'muted', ...placing }}
           size={5}
           shape={{ backgroundColor: muted }}
         />

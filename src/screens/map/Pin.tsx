@@ -18,7 +18,7 @@ interface Props {
   /** The width and height of its shape, which is centred on the position. */
   size: number;
   shape: StyleProp<ViewStyle>;
-  caption?: { text: string | null; tone?: Tone; above?: boolean };
+  caption?: { text: string | null; tone?: Tone; above?: boolean; onTrack?: boolean };
   children?: ReactNode;
 }
 
@@ -37,7 +37,11 @@ export function Pin({ at, label, size, shape, caption, children }: Props): React
         {children}
       </View>
       {!!caption?.text && (
-        <MapText aria-hidden tone={caption.tone} style={{ maxWidth }}>
+        <MapText
+          aria-hidden
+          tone={caption.tone}
+          style={[{ maxWidth }, caption.onTrack && styles.clear]}
+        >
           {caption.text}
         </MapText>
       )}
@@ -56,5 +60,6 @@ const styles = StyleSheet.create({
   },
   downwards: { top: 0 },
   upwards: { bottom: 0, flexDirection: 'column-reverse' },
+  clear: { backgroundColor: 'transparent' },
   shape: { alignItems: 'center', justifyContent: 'center' },
 });

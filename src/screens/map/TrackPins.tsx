@@ -11,8 +11,8 @@ export function EndPins({ journey: { start, end } }: { journey: Journey }): Reac
   const square = { borderRadius: 2, borderWidth: 1, borderColor: ground, backgroundColor: ink };
   return (
     <>
-      {start && <Pin at={start} label="Start of the track" size={18} shape={ring} />}
-      {end && <Pin at={end} label="End of the track" size={14} shape={square} />}
+      {start && <Pin at={start} label="Start of the track" size={20} shape={ring} />}
+      {end && <Pin at={end} label="End of the track" size={13} shape={square} />}
     </>
   );
 }

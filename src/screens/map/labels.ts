@@ -7,6 +7,8 @@ import { pointOf, type Point } from './viewport';
 interface Label {
   place: Place;
   above: boolean;
+  /** Either side has some of the track, which must show through or it would seem to break. */
+  onTrack: boolean;
 }
 
 interface Box extends Point {
@@ -41,6 +43,6 @@ export function labelsFor(places: Place[], line: Position[], camera: Camera, siz
     const box = hiddenBy(over) < hiddenBy(under) ? over : under;
     if (collides(box)) return [];
     taken.push(box);
-    return [{ place, above: box === over }];
+    return [{ place, above: box === over, onTrack: hiddenBy(box) > 0 }];
   });
 }

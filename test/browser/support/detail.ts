@@ -6,6 +6,8 @@ import { pickFiles } from './files';
 
 /** A slider's axis starts and ends this far inside it. */
 const AXIS_INSETS = { left: 16, right: 44 };
+/** Along the bottom of the map. The legend there has every shade, whatever the track has. */
+const LEGEND_STRIP = 50;
 
 /** Our own CSV, which unlike GPX carries accuracy and every kind of reading. */
 export function csvOf(
@@ -20,7 +22,8 @@ export function csvOf(
 }
 
 /** Imports a file of one journey and opens it. The tabs must be in view. */
-export async function openImported(app: Driver, name: string, text: string | Buffer) {
+export async function openImported(app: Driver, text: string) {
+  const name = text.includes('<gpx') ? 'journey.gpx' : 'journey.csv';
   await app.openTab('Settings');
   await pickFiles(app, /^Import\./, [{ name, text }]);
   await app.tap('Open journey');
@@ -35,7 +38,8 @@ export async function drawnMap(app: Driver) {
 
 /** How many pixels of the map have exactly each colour. */
 export async function pixelsOf(app: Driver, ...colours: string[]) {
-  const clip = (await (await drawnMap(app)).boundingBox())!;
+  const box = (await (await drawnMap(app)).boundingBox())!;
+  const clip = { ...box, height: box.height - LEGEND_STRIP };
   const png = (await app.page.screenshot({ clip })).toString('base64');
   return app.page.evaluate(
     async ({ png, colours }) => {

@@ -104,7 +104,7 @@ test('place names keep off the track and off each other', () => {
     { name: 'Portville East', lat: 48.01, lon: 11.02 },
   ];
   expect(labelsFor(places, [{ lat: 47.995, lon: 11 }], camera, PANE)).toEqual([
-    { place: places[0], above: true },
+    { place: places[0], above: true, onTrack: false },
   ]);
 });
 
