@@ -18,8 +18,16 @@ export interface LiveFigures {
   satellites: number | null;
 }
 
-const UNKNOWN = { speedMs: null, headingDeg: null, altM: null, accuracyM: null, satellites: null };
-export const NO_FIGURES: LiveFigures = { ...UNKNOWN, signal: 'waiting', elapsedS: 0, distanceM: 0 };
+export const NO_FIGURES: LiveFigures = {
+  signal: 'waiting',
+  elapsedS: 0,
+  distanceM: 0,
+  speedMs: null,
+  headingDeg: null,
+  altM: null,
+  accuracyM: null,
+  satellites: null,
+};
 
 /** What Live shows at the end of `journey`. The latest point is shown during a pause too. */
 export function liveFigures(
@@ -28,13 +36,16 @@ export function liveFigures(
   meter: TripMeter,
   latest: TrackPoint | null,
 ): LiveFigures {
-  const travel = { elapsedS: unpausedS(journey, pauses), distanceM: meter.distanceM() };
-  if (latest === null) return { ...NO_FIGURES, ...travel };
-  const ageMs = journey.to - latest.t;
-  const signal = ageMs > SIGNAL_LOST_MS ? 'lost' : 'found';
-  if (ageMs > FIX_LASTS_MS) return { ...UNKNOWN, ...travel, signal };
-  const { headingDeg, altM, accuracyM } = latest;
-  const satellites = latest.source === 'external' ? latest.satellites : null;
-  const speedMs = latest.speedMs ?? meter.speedMs();
-  return { ...travel, signal, speedMs, headingDeg, altM, accuracyM, satellites };
+  const ageMs = journey.to - (latest?.t ?? -Infinity);
+  const fresh = ageMs <= FIX_LASTS_MS ? latest : null;
+  return {
+    signal: latest === null ? 'waiting' : ageMs > SIGNAL_LOST_MS ? 'lost' : 'found',
+    elapsedS: unpausedS(journey, pauses),
+    distanceM: meter.distanceM(),
+    speedMs: fresh && (fresh.speedMs ?? meter.speedMs()),
+    headingDeg: fresh?.headingDeg ?? null,
+    altM: fresh?.altM ?? null,
+    accuracyM: fresh?.accuracyM ?? null,
+    satellites: fresh?.source === 'external' ? fresh.satellites : null,
+  };
 }
