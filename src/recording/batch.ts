@@ -4,7 +4,7 @@ import type { SensorReading } from '../journey/reading';
 import type { Span } from '../journey/span';
 import type { Additions } from '../logbook/open-journey';
 
-/** About 30 MB: two hours of a 25 Hz receiver, or eleven of the phone's GPS, with every sensor. */
+/** Up to 45 MB: two hours of a 25 Hz receiver, or eleven of the phone's GPS, with every sensor. */
 export const MOST_WAITING_SAMPLES = 200_000;
 /** Keeps each write short when a backlog is stored at last, and each failing retry cheap. */
 const MOST_PER_WRITE = 1000;
