@@ -6,6 +6,12 @@ import { corpusPath, corpusTable } from './corpus';
 
 const timeOfDay = (iso: string) => iso.split('T').at(-1);
 
+/** Not every row has a date, so a step of over half a day is taken for midnight. */
+function stepsBack(...rows) {
+  const [from, to] = rows.map(({ time }) => Date.parse(`1970-01-01T${timeOfDay(time)}`));
+  return to < from && from - to < 43_200_000;
+}
+
 test.each(corpusTable('nmea', 'summary.csv'))(
   '$file replays to a journey of its fixes',
   ({ file }) => {
@@ -17,9 +23,7 @@ test.each(corpusTable('nmea', 'summary.csv'))(
     });
 
     // Where a log's time steps back, the journey's goes on, and differs from there.
-    const stepBack = rows.findIndex(
-      (row, index) => Date.parse(row.time) < Date.parse(rows[index - 1]?.time),
-    );
+    const stepBack = rows.findIndex((row, index) => stepsBack(rows[index - 1] ?? row, row));
     const { points } = JSON.parse(readFileSync(filesUnder(folder).json[0], 'utf8'));
     expect(
       points.map((point) => ({ ...point, t: timeOfDay(new Date(point.t).toISOString()) })),

@@ -9,7 +9,7 @@ const CHUNKS_PER_QUERY = 8;
 type ChunkRow = Omit<Chunk, 'pointCount'>;
 
 /** The first times of the chunk that covers a moment and of the one after, from the index alone. */
-export async function chunksAround(
+async function chunksAround(
   database: Database,
   track: number,
   t: number,
