@@ -39,7 +39,7 @@ export function Bar({ name, figure, spokenLabel, share, chosen, onChoose }: Prop
           {figure}
         </FittedText>
       )}
-      <View style={[styles.bar, { height, backgroundColor: accent, opacity: chosen ? 1 : 0.6 }]} />
+      <View style={[styles.bar, { height, backgroundColor: accent, opacity: chosen ? 1 : 0.7 }]} />
       <FittedText {...LABEL} tone={tone}>
         {name}
       </FittedText>

@@ -17,8 +17,9 @@ export const MEASURE_LABELS: Record<Measure, string> = {
 /** Short enough to stand over a bar. */
 export function barFigure(format: Format, tally: Tally, measure: Measure): string {
   if (measure === 'distanceM') return format.distance(tally.distanceM).figure;
-  if (measure === 'durationS') return `${format.number(tally.durationS / 3600, 1)} h`;
-  return format.number(tally.count);
+  if (measure === 'count') return format.number(tally.count);
+  const hours = tally.durationS / 3600;
+  return `${format.number(hours, hours < 100 ? 1 : 0)} h`;
 }
 
 export function timeAndCount(format: Format, { durationS, count }: Tally): string {
