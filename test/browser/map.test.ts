@@ -60,7 +60,7 @@ test('the hosted map has its credit, and gives way to the grid when the service 
 test('colours: shade the track by day and night, on a grid with a scale and place names', async ({
   app,
 }) => {
-  const from = { lat: 52.19, lon: 0.11667 };
+  const from = { lat: 52.19, lon: 0.127 };
   const each = (second: number) => ({ speedMs: second < 60 ? 20 : 30, altM: 10 + second });
   const hr = (second: number) => 100 + second / 2;
   await openImported(app, csvOf(leg({ seconds: 120, speedMs: 25, from, each }), { hr }));

@@ -12,7 +12,7 @@ import { ColourChoice, type Colouring } from './ColourChoice';
 import { DetailMap } from './DetailMap';
 import { EditLinks } from './EditLinks';
 import { Markers } from './Markers';
-import type { OpenedJourney } from './opened-journey';
+import { editionOf, type OpenedJourney } from './opened-journey';
 import { Places } from './Places';
 import { Readout } from './Readout';
 import { Splits } from './Splits';
@@ -26,10 +26,8 @@ function Detail(opened: OpenedJourney): ReactNode {
   const attempt = useAttempt();
   const cursor = useMemo(() => createCursor(trace, attempt), [trace, attempt]);
   const [full, setFull] = useState(false);
-  const [chosen, setChosen] = useState<Colouring>('plain');
-  // An edit can cut away all the values that the track was coloured by.
-  const colouring = chosen !== 'plain' && trace.charts[chosen] ? chosen : 'plain';
-  const colourChoice = <ColourChoice overview={trace} chosen={colouring} onChoose={setChosen} />;
+  const [colouring, setColouring] = useState<Colouring>('plain');
+  const colourChoice = <ColourChoice overview={trace} chosen={colouring} onChoose={setColouring} />;
 
   // Any way back closes the full-screen map first.
   usePreventRemove(full, ({ data: { action } }) => {
@@ -65,10 +63,11 @@ function Detail(opened: OpenedJourney): ReactNode {
   );
 }
 
+/** After an edit it starts afresh, at the new figures. */
 export function DetailScreen({ route: { params } }: ScreenProps<'Detail'>): ReactNode {
   return (
     <WithJourney key={params.id} id={params.id}>
-      {(opened) => <Detail {...opened} />}
+      {(opened) => <Detail key={editionOf(opened.journey)} {...opened} />}
     </WithJourney>
   );
 }

@@ -12,17 +12,24 @@ export interface OpenedJourney {
   trace: Trace;
 }
 
+/** Changes whenever the samples that a journey shows do. */
+export function editionOf({ startedAt, endedAt, pointCount, damagedChunks }: Journey): string {
+  return [startedAt, endedAt, pointCount, damagedChunks].join();
+}
+
 /** Gives the query for one journey. It reads no samples, so it is as quick for any length. */
 export function createJourneyOpener(id: string): (logbook: Logbook) => Promise<OpenedJourney> {
   let kept: { edition: string; trace: Trace } | undefined;
   return async ({ journeys, markers }) => {
     if ((await journeys.get(id))?.state === 'recording') throw new Refusal('recording');
     const { journey, overview } = await journeys.overview(id);
-    const { startedAt, endedAt, pointCount, damagedChunks, pauses } = journey;
-    const edition = [startedAt, endedAt, pointCount, damagedChunks].join();
+    const edition = editionOf(journey);
     if (kept?.edition !== edition) {
       const pages: Trace['pages'] = (window) => journeys.pages(id, window);
-      kept = { edition, trace: { ...overview, span: spanOf(journey), pauses, pages } };
+      kept = {
+        edition,
+        trace: { ...overview, span: spanOf(journey), pauses: journey.pauses, pages },
+      };
     }
     return { journey, trace: kept.trace, markers: await markers.of(id) };
   };

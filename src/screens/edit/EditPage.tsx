@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Edit } from '../../logbook/edits';
 import { Button } from '../design/Button';
 import { Header } from '../design/Header';
-import { useToast } from '../design/Toasts';
 import { SPACE } from '../design/tokens';
 import { WorkDialog } from '../design/WorkDialog';
 import type { OpenedJourney } from '../detail/opened-journey';
@@ -25,7 +24,7 @@ interface Props {
   opened: OpenedJourney;
   /** A new object (useMemo) is previewed anew. */
   edit: Edit;
-  words: { title: string; action: string; doing: string; done: string };
+  words: { title: string; action: string; doing: string };
   changesNothing?: boolean;
   /** The controls that shape the edit. */
   children: ReactNode;
@@ -35,14 +34,12 @@ interface Props {
 export function EditPage({ opened, edit, words, changesNothing, children }: Props): ReactNode {
   const { edits } = useApp().logbook;
   const screens = useScreens();
-  const toast = useToast();
   const work = useWork();
   const preview = useSlowQuery(
     useCallback((progress) => edits.preview(edit, progress), [edits, edit]),
   );
 
   function showResult(): void {
-    toast(words.done);
     if (screens.isFocused()) screens.popTo('Detail', { id: edit.id });
   }
   const apply = (): void =>

@@ -14,12 +14,7 @@ import { useFormat } from '../wording/format';
 import { MODE_ICONS, MODE_LABELS } from '../wording/modes';
 import { EditPage, type EditorProps } from './EditPage';
 
-const WORDS = {
-  title: 'Merge',
-  action: 'Merge journeys',
-  doing: 'Merging',
-  done: 'The journeys are merged.',
-};
+const WORDS = { title: 'Merge', action: 'Merge journeys', doing: 'Merging' };
 
 interface Pair {
   earlier: Journey;

@@ -4,12 +4,7 @@ import { Chart } from '../charts/Chart';
 import { EditPage, type EditorProps } from './EditPage';
 import { MomentSlider } from './MomentSlider';
 
-const WORDS = {
-  title: 'Split',
-  action: 'Split journey',
-  doing: 'Splitting',
-  done: 'This is the first part. The second is in Journeys.',
-};
+const WORDS = { title: 'Split', action: 'Split journey', doing: 'Splitting' };
 
 export function SplitEditor({ opened, cursorT }: EditorProps): ReactNode {
   const { id } = opened.journey;

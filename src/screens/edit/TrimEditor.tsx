@@ -9,18 +9,8 @@ import { usePalette } from '../design/theme';
 import { EditPage, type EditorProps } from './EditPage';
 import { MomentSlider } from './MomentSlider';
 
-const TRIMMING = {
-  title: 'Trim',
-  action: 'Trim journey',
-  doing: 'Trimming',
-  done: 'The journey is trimmed.',
-};
-const RESTORING = {
-  title: 'Trim',
-  action: 'Restore journey',
-  doing: 'Restoring',
-  done: 'The journey is whole again.',
-};
+const TRIMMING = { title: 'Trim', action: 'Trim journey', doing: 'Trimming' };
+const RESTORING = { title: 'Trim', action: 'Restore journey', doing: 'Restoring' };
 
 export function TrimEditor({ opened }: EditorProps): ReactNode {
   const { id, untrimmed } = opened.journey;

@@ -42,12 +42,12 @@ export function Bearings({ line, camera, pane, noteStyle }: Props): ReactNode {
   );
   return (
     <>
-      {found?.labels.map(({ place, ...placing }) => (
+      {found?.labels.map(({ place, above }) => (
         <Pin
           key={`${place.lat},${place.lon}`}
           at={place}
           label={place.name}
-          caption={{ text: place.name, tone: 'muted', ...placing }}
+          caption={{ text: place.name, tone: 'muted', above }}
           size={5}
           shape={{ backgroundColor: muted }}
         />

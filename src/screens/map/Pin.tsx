@@ -18,7 +18,7 @@ interface Props {
   /** The width and height of its shape, which is centred on the position. */
   size: number;
   shape: StyleProp<ViewStyle>;
-  caption?: { text: string | null; tone?: Tone; above?: boolean; onTrack?: boolean };
+  caption?: { text: string | null; tone?: Tone; above?: boolean };
   children?: ReactNode;
 }
 
@@ -37,11 +37,7 @@ export function Pin({ at, label, size, shape, caption, children }: Props): React
         {children}
       </View>
       {!!caption?.text && (
-        <MapText
-          aria-hidden
-          tone={caption.tone}
-          style={[{ maxWidth }, caption.onTrack && styles.clear]}
-        >
+        <MapText aria-hidden tone={caption.tone} style={{ maxWidth }}>
           {caption.text}
         </MapText>
       )}
@@ -60,6 +56,5 @@ const styles = StyleSheet.create({
   },
   downwards: { top: 0 },
   upwards: { bottom: 0, flexDirection: 'column-reverse' },
-  clear: { backgroundColor: 'transparent' },
   shape: { alignItems: 'center', justifyContent: 'center' },
 });

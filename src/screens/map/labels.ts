@@ -7,8 +7,6 @@ import { pointOf, type Point } from './viewport';
 interface Label {
   place: Place;
   above: boolean;
-  /** Either side has some of the track, which must show through or it would seem to break. */
-  onTrack: boolean;
 }
 
 interface Box extends Point {
@@ -21,7 +19,10 @@ const LINE_DP = 16;
 /** From a place's dot to the middle of its name. */
 const OFFSET_DP = 12;
 
-/** Puts each name on the side where it hides less of the track, and drops one that would collide. */
+/**
+ * Puts each name over or under its place, clear of other names. One on the track would look like
+ * a gap in it, so it shows only when there is no other.
+ */
 export function labelsFor(places: Place[], line: Position[], camera: Camera, size: Size): Label[] {
   const track = line.map((position) => pointOf(position, camera, size));
   const taken: Box[] = [];
@@ -35,7 +36,7 @@ export function labelsFor(places: Place[], line: Position[], camera: Camera, siz
         Math.abs(x - box.x) < halfWidth + box.halfWidth && Math.abs(y - box.y) < LINE_DP,
     );
 
-  return places.flatMap((place) => {
+  const labels = places.flatMap((place) => {
     const { x, y } = pointOf(place, camera, size);
     const halfWidth = Math.min(LONGEST_LABEL_DP, place.name.length * LETTER_DP) / 2;
     const over = { x, y: y - OFFSET_DP, halfWidth };
@@ -45,4 +46,6 @@ export function labelsFor(places: Place[], line: Position[], camera: Camera, siz
     taken.push(box);
     return [{ place, above: box === over, onTrack: hiddenBy(box) > 0 }];
   });
+  const clear = labels.filter(({ onTrack }) => !onTrack);
+  return clear.length > 0 ? clear : labels;
 }
