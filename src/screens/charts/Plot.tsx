@@ -18,7 +18,7 @@ interface Props extends Size, Extremes {
   lower?: Buckets;
 }
 
-/** The only user of react-native-graph, which knows no gaps: they are covered over. */
+/** The only user of react-native-graph. Its line is covered at gaps, and a lone value is a dot. */
 export const Plot = memo(function Plot({
   upper,
   lower,
@@ -63,7 +63,7 @@ export const Plot = memo(function Plot({
         />
       ))}
       {runs
-        .filter(({ isGap }) => isGap)
+        .filter(({ isGap, count }) => isGap || count === 1)
         .map(({ first, count }) => (
           <View
             key={first}

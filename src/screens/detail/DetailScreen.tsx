@@ -56,8 +56,9 @@ function Detail(opened: OpenedJourney): ReactNode {
         {colourChoice}
         <Places journey={journey} />
         <Markers journey={journey} markers={markers} onShow={cursor.moveTo} />
-        <Splits journey={journey} trace={trace} />
         <EditLinks journey={journey} cursor={cursor} />
+        {/* They arrive late, and must not move a button from under a finger. */}
+        <Splits journey={journey} trace={trace} />
       </ScrollView>
     </MapLayout>
   );

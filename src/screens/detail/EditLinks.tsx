@@ -21,14 +21,6 @@ export function EditLinks({ journey, cursor }: { journey: Journey; cursor: Curso
     screens.navigate('Edit', { id, kind, t: cursor.time.get() ?? undefined });
   return (
     <Section title="Edit">
-      {isLatest && !underway && !untrimmed && (
-        <LinkRow
-          icon="record-circle-outline"
-          title="Continue"
-          detail="Record more of this journey"
-          onPress={() => start({ continueId: id })}
-        />
-      )}
       <LinkRow
         icon={MODE_ICONS[mode]}
         title="Change mode"
@@ -53,6 +45,14 @@ export function EditLinks({ journey, cursor }: { journey: Journey; cursor: Curso
         detail="Join the journey before or after"
         onPress={() => edit('merge')}
       />
+      {isLatest && !underway && !untrimmed && (
+        <LinkRow
+          icon="record-circle-outline"
+          title="Continue"
+          detail="Record more of this journey"
+          onPress={() => start({ continueId: id })}
+        />
+      )}
       {choosingMode && <ModeDialog journey={journey} onClose={() => setChoosingMode(false)} />}
     </Section>
   );

@@ -6,7 +6,7 @@ import { Text } from '../design/Text';
 import { SPACE } from '../design/tokens';
 import { useSize } from '../design/use-size';
 import { useFormat, type Format } from '../wording/format';
-import type { Quantity } from '../wording/quantities';
+import { DASH, type Quantity } from '../wording/quantities';
 
 const LEADING = { columns: 2, size: 36 };
 const OTHERS = { columns: 3, size: 22 };
@@ -57,7 +57,7 @@ export function Statistics(props: Props): ReactNode {
                   {figure}
                 </FittedText>
                 <Text variant="caption" tone="muted" allowFontScaling={false}>
-                  {unit}
+                  {figure !== DASH && unit}
                 </Text>
               </View>
               <Text variant="fine" tone="muted">
