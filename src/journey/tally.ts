@@ -1,6 +1,5 @@
 import type { Mode } from './journey';
 import { periodNumberAt, type Period } from './periods';
-import { END_OF_TIME, type Span } from './span';
 
 /** What some journeys come to together. */
 export interface Tally {
@@ -14,8 +13,6 @@ export interface PeriodTotal extends Tally {
   /** The period's first day, as YYYY-MM-DD. */
   firstDay: string;
   mode: Mode;
-  firstStartedAt: number;
-  lastStartedAt: number;
 }
 
 export function tallyOf(parts: readonly Tally[] = []): Tally {
@@ -30,12 +27,4 @@ export function byPeriodNumber(period: Period, totals: PeriodTotal[]): Map<numbe
     groups.set(number, [...(groups.get(number) ?? []), total]);
   }
   return groups;
-}
-
-/** When their journeys started. A period's own ends will not do, as they differ by time zone. */
-export function startsOf(totals: PeriodTotal[]): Span {
-  return {
-    from: Math.min(END_OF_TIME, ...totals.map(({ firstStartedAt }) => firstStartedAt)),
-    to: Math.max(-END_OF_TIME, ...totals.map(({ lastStartedAt }) => lastStartedAt)),
-  };
 }

@@ -16,8 +16,7 @@ export function createPeriodTotals(database: Database): PeriodTotals {
   return (period) =>
     database.read<PeriodTotal>(
       `SELECT date(local_start_s, 'unixepoch', ${TO_FIRST_DAY[period]}) AS firstDay, mode,
-         count(*) AS count, total(distance_m) AS distanceM, total(duration_s) AS durationS,
-         min(started_at) AS firstStartedAt, max(started_at) AS lastStartedAt
+         count(*) AS count, total(distance_m) AS distanceM, total(duration_s) AS durationS
        FROM journey WHERE key NOT IN (SELECT key FROM journey WHERE state = 'recording')
        GROUP BY firstDay, mode ORDER BY firstDay`,
     );

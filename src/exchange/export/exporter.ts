@@ -27,7 +27,7 @@ export interface Exporter {
     options: ExportOptions,
     progress?: Progress,
   ) => Promise<Parcel & { leftOut: number }>;
-  shareMileageLog: (query: MileageQuery) => Promise<void>;
+  packMileageLog: (query: MileageQuery, onRow?: (rowCount: number) => void) => Promise<Parcel>;
   /** Tidies up after a kill. Await it at launch, before any file is made. It never rejects. */
   sweep: () => Promise<void>;
 }
@@ -105,13 +105,10 @@ export function createExporter(surroundings: Surroundings): Exporter {
       });
       return { ...parcel, leftOut: ids.length - paths.length };
     },
-    async shareMileageLog(query) {
-      const name = `mileage-${today(clock)}.csv`;
-      const parcel = await staging.parcel(name, FORMATS.csv.mimeType, (stage) =>
-        stage.write('mileage.csv', writeMileageLog(journeys, query)),
-      );
-      await parcel.share();
-    },
+    packMileageLog: (query, onRow) =>
+      staging.parcel(`mileage-${today(clock)}.csv`, FORMATS.csv.mimeType, (stage) =>
+        stage.write('mileage.csv', writeMileageLog(journeys, query, onRow)),
+      ),
     async sweep() {
       await staging.sweep().catch(report);
       await shelf.reconcile().catch(report);

@@ -10,6 +10,7 @@ import { ExportFailure } from '../export-failure';
 
 /** Without it, Excel reads UTF-8 as the computer's own code page. */
 const BYTE_ORDER_MARK = '\ufeff';
+const GREATEST_UTC_OFFSET_MS = 24 * 3_600_000;
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
 const NUMBER_OR_DATE = /^[\s.]*\d[\d\s.,:/%eE+-]*$/;
 
@@ -17,7 +18,7 @@ export interface MileageQuery {
   /** Of distance. */
   unit: Unit;
   mode?: Mode | null;
-  /** Takes the journeys that started in it. */
+  /** Takes the journeys that started in it by their own local time, as the totals count them. */
   span?: Span;
 }
 
@@ -59,8 +60,9 @@ async function* endedJourneys(
   { mode, span = ALL_TIME }: MileageQuery,
 ): AsyncGenerator<Journey> {
   for await (const { journey, summarised } of everyJourney(journeys, mode)) {
-    if (journey.startedAt < span.from) return;
-    if (journey.startedAt > span.to || journey.state === 'recording') continue;
+    if (journey.startedAt < span.from - GREATEST_UTC_OFFSET_MS) return;
+    const localStart = localDate(journey.startedAt, journey.utcOffsetMin).getTime();
+    if (localStart < span.from || localStart > span.to || journey.state === 'recording') continue;
     const withFigures = summarised ? journey : await journeys.get(journey.id);
     if (withFigures) yield withFigures;
   }
@@ -72,12 +74,14 @@ const line = (cells: unknown[]): string => `${Papa.unparse([cells])}\r\n`;
 export async function* writeMileageLog(
   journeys: Logbook['journeys'],
   query: MileageQuery,
+  onRow?: (rowCount: number) => void,
 ): AsyncGenerator<string> {
-  let isEmpty = true;
+  let rowCount = 0;
   yield BYTE_ORDER_MARK + line(headerOf(query.unit));
   for await (const journey of endedJourneys(journeys, query)) {
-    isEmpty = false;
+    rowCount++;
+    onRow?.(rowCount);
     yield line(rowOf(journey, query.unit));
   }
-  if (isEmpty) throw new ExportFailure('no-journeys');
+  if (rowCount === 0) throw new ExportFailure('no-journeys');
 }

@@ -9,7 +9,6 @@ import { useWork } from '../state/use-work';
 import { useFormat } from '../wording/format';
 import { ExportChoices } from './ExportChoices';
 import { JourneyExports } from './JourneyExports';
-import { counted } from './wording';
 
 interface Props {
   /** One gives a file that is listed under the journey. Several give one zip, which is not kept. */
@@ -40,7 +39,7 @@ export function ExportSheet({ journeyIds, onClose }: Props): ReactNode {
         onClose();
         await share();
         if (leftOut > 0)
-          toast(`${counted(format, leftOut, 'journey')} left out: too short to hide the ends.`);
+          toast(`${format.counted(leftOut, 'journey')} left out: too short to hide the ends.`);
       },
     );
 

@@ -10,7 +10,7 @@ import { Text } from '../design/Text';
 import { SPACE } from '../design/tokens';
 import { useScreens } from '../navigation/routes';
 import { useFormat } from '../wording/format';
-import { counted, describeYield } from './wording';
+import { describeYield } from './wording';
 
 function OutcomeRow({ outcome }: { outcome: FileOutcome }): ReactNode {
   const { fileName, problem } = outcome;
@@ -63,12 +63,12 @@ export function OutcomeDialog({ outcomes, onClose }: Props): ReactNode {
       )}
     </>
   );
-  const title = `${added.length > 0 ? counted(format, added.length, 'journey') : 'Nothing'} added`;
+  const title = `${added.length > 0 ? format.counted(added.length, 'journey') : 'Nothing'} added`;
   return (
     <Panel title={title} onDismiss={onClose} buttons={buttons}>
       {troubled.length > 0 && sound.length > 0 && (
         <Text tone="muted">
-          {format.number(troubled.length)} of {counted(format, outcomes.length, 'file')} had a
+          {format.number(troubled.length)} of {format.counted(outcomes.length, 'file')} had a
           problem.
         </Text>
       )}

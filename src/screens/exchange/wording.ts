@@ -2,10 +2,6 @@ import type { FileOutcome } from '../../exchange/import/outcome';
 import type { ExportFile } from '../../journey/export-file';
 import type { Format } from '../wording/format';
 
-export function counted(format: Format, count: number, noun: string): string {
-  return `${format.number(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 const listed = (parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
 
 function sizeOf(format: Format, bytes: number): string {
@@ -26,7 +22,7 @@ export function describeFile(format: Format, file: ExportFile): string {
 /** What a file gave. Empty when it gave nothing. */
 export function describeYield(format: Format, outcome: FileOutcome): string {
   const part = (count: number, noun: string, fate: string): string | false =>
-    count > 0 && `${counted(format, count, noun)} ${fate}`;
+    count > 0 && `${format.counted(count, noun)} ${fate}`;
   return listed([
     part(outcome.added.length, 'journey', 'added'),
     part(outcome.alreadyThere, 'journey', 'already there'),

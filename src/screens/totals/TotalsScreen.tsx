@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Mode } from '../../journey/journey';
-import { PERIODS, type Period } from '../../journey/periods';
+import { periodSpan, PERIODS, type Period } from '../../journey/periods';
 import { tallyOf } from '../../journey/tally';
 import { Button } from '../design/Button';
 import { Choice } from '../design/Choice';
@@ -68,6 +68,7 @@ function TotalsPage({ totals, onChoosePeriod }: Props): ReactNode {
         <MileageSheet
           mode={mode}
           periodName={name}
+          span={periodSpan(period, chosen)}
           inPeriod={inChosen}
           all={all}
           onClose={() => setSharing(false)}

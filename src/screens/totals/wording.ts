@@ -1,6 +1,5 @@
 import { periodSpan, type Period } from '../../journey/periods';
 import type { Tally } from '../../journey/tally';
-import { counted } from '../exchange/wording';
 import type { Format } from '../wording/format';
 
 export const PERIOD_LABELS: Record<Period, string> = { week: 'Week', month: 'Month', year: 'Year' };
@@ -23,7 +22,7 @@ export function barFigure(format: Format, tally: Tally, measure: Measure): strin
 }
 
 export function timeAndCount(format: Format, { durationS, count }: Tally): string {
-  return `${format.roughDuration(durationS)} in ${counted(format, count, 'journey')}`;
+  return `${format.roughDuration(durationS)} in ${format.counted(count, 'journey')}`;
 }
 
 export function spokenTally(format: Format, tally: Tally): string {

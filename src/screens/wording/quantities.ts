@@ -27,6 +27,8 @@ type Formatter = (value: number | null) => Quantity;
 
 export interface Quantities {
   number: (value: number, decimals?: number) => string;
+  /** "1 journey" or "2 journeys". */
+  counted: (count: number, noun: string) => string;
   distance: Formatter;
   speed: (speedMs: number | null, decimals?: number) => Quantity;
   /** Altitude, climb, and other short lengths. */
@@ -86,6 +88,7 @@ export function createQuantities(system: UnitSystem, locale: string): Quantities
 
   return {
     number,
+    counted: (count, noun) => `${number(count)} ${noun}${count === 1 ? '' : 's'}`,
     distance: (metres) =>
       measure(metres, units.distance, units.distance.convert(metres ?? 0) < 9.995 ? 2 : 1),
     speed: (speedMs, decimals = 1) => measure(speedMs, units.speed, decimals),

@@ -10,7 +10,7 @@ const unit = UNITS.imperial.distance;
 async function logOf(journeys, query = {}) {
   const { add, exporter, files } = await exportRig();
   for (const contents of journeys) await add(contents);
-  await exporter.shareMileageLog({ unit, ...query });
+  await (await exporter.packMileageLog({ unit, ...query })).share();
   return csvRows(readFileSync(files.shared[0].path, 'utf8'));
 }
 
@@ -53,6 +53,15 @@ test('takes the journeys of a mode and a time span, over several pages', async (
   const rows = await logOf(journeys, { mode: 'car', span: { from: at(5), to: at(225) } });
   const wanted = journeys.slice(5, 226).filter(({ mode }) => mode === 'car');
   expect(rows.map(({ name }) => name).reverse()).toEqual(wanted.map(({ givenName }) => givenName));
+});
+
+test('a journey belongs to the span that its own local time lies in', async () => {
+  const journeys = [-60, 0, 60].map((utcOffsetMin) => ({
+    utcOffsetMin,
+    givenName: `Zone ${utcOffsetMin}`,
+  }));
+  const rows = await logOf(journeys, { span: { from: at(1800), to: at(7200) } });
+  expect(rows.map(({ name }) => name)).toEqual(['Zone 60']);
 });
 
 test('a log of no journeys is refused', async () => {
