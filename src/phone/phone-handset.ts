@@ -3,7 +3,7 @@ import type * as ExpoKeepAwake from 'expo-keep-awake';
 import type * as ExpoNotifications from 'expo-notifications';
 import type * as ReactNative from 'react-native';
 import type { Report } from '../diagnostics/diagnostics';
-import type { Battery as BatteryCharge, Handset } from '../recording/handset';
+import type { Battery as BatteryCharge, Handset, SettingsPage } from '../recording/handset';
 import { createLive } from '../time/live';
 import { backgroundWarning } from './background-warning';
 import { createInOrder } from './in-order';
@@ -18,6 +18,11 @@ interface Parts extends Pick<typeof ReactNative, 'AppState' | 'Linking' | 'Vibra
 }
 
 const AWAKE_TAG = 'trip-recording';
+
+const ANDROID_PAGES = {
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+  bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+};
 
 export function phoneHandset(parts: Parts): Handset {
   const { AppState, Battery, KeepAwake, Linking, Notifications, Vibration, os, report } = parts;
@@ -52,12 +57,10 @@ export function phoneHandset(parts: Parts): Handset {
     return { level: batteryLevel, charging: batteryState === CHARGING || batteryState === FULL };
   }
 
-  function openSettings(page: 'app' | 'location'): Promise<void> {
+  function openSettings(page: SettingsPage): Promise<void> {
     // iOS lets an app open no page but its own.
     if (page === 'app' || os !== 'android') return Linking.openSettings();
-    return Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS').catch(() =>
-      Linking.openSettings(),
-    );
+    return Linking.sendIntent(ANDROID_PAGES[page]).catch(() => Linking.openSettings());
   }
 
   return {

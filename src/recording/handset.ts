@@ -14,6 +14,8 @@ export interface BackgroundWarning {
   dismiss: () => void;
 }
 
+export type SettingsPage = 'app' | 'location' | 'bluetooth';
+
 /** The phone itself, apart from its sensors and its storage. None of these throws or rejects. */
 export interface Handset {
   inFront: Live<boolean>;
@@ -22,6 +24,6 @@ export interface Handset {
   battery: () => Promise<Battery | null>;
   backgroundWarning: BackgroundWarning;
   vibrate: () => void;
-  /** Opens the system's settings: the app's own page, or the location switch where one can. */
-  openSettings: (page: 'app' | 'location') => void;
+  /** Opens the system's settings: the app's own page, or another where the system allows that. */
+  openSettings: (page: SettingsPage) => void;
 }

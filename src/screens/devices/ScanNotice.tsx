@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Handset } from '../../recording/handset';
+import type { SettingsPage } from '../../recording/handset';
 import type { DeviceList } from '../../sensors/bluetooth/accessories';
 import { Notice } from '../design/Notice';
 import { useApp } from '../state/app-context';
@@ -9,14 +9,14 @@ type Props = Pick<DeviceList, 'radio' | 'scan'>;
 interface Obstacle {
   title: string;
   detail: string;
-  settingsPage?: Parameters<Handset['openSettings']>[0];
+  settingsPage?: SettingsPage;
 }
 
 const OBSTACLES: Partial<Record<Props[keyof Props], Obstacle>> = {
   off: {
     title: 'Bluetooth is off',
     detail: 'Switch it on, and your devices will join by themselves.',
-    settingsPage: 'app',
+    settingsPage: 'bluetooth',
   },
   denied: {
     title: 'Bluetooth is not allowed',

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import type { SettingsPage } from '../../recording/handset';
 import type { Obstacle } from '../../recording/set-off';
 import { Notice } from '../design/Notice';
 import { useApp } from '../state/app-context';
 import { useLive } from '../state/use-live';
 import { useRecorder } from '../state/use-recorder';
 
-const OBSTACLES: Record<Obstacle, { title: string; detail: string; page?: 'app' | 'location' }> = {
+const OBSTACLES: Record<Obstacle, { title: string; detail: string; page?: SettingsPage }> = {
   denied: {
     title: 'Location permission is denied',
     detail: 'Allow location while the app is in use, then tap Start.',
