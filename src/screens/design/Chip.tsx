@@ -4,7 +4,7 @@ import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { usePalette } from './theme';
-import { SPACE, TABULAR, TARGET, type Tone } from './tokens';
+import { SPACE, TARGET, type Tone } from './tokens';
 import { Touchable } from './Touchable';
 
 interface Props extends Action {
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: TARGET / 2,
   },
-  label: { ...TABULAR, flexShrink: 1 },
+  label: { flexShrink: 1 },
 });

@@ -13,6 +13,9 @@ import { ModePicker } from './ModePicker';
 import { SensorChips } from './SensorChips';
 import { StartButton } from './StartButton';
 
+/** With less height than this the screen scrolls, so the modes come first. */
+const ROOM_FOR_ALL = 640;
+
 /** Start never scrolls away, whatever else has to be said. */
 export function HomeScreen(): ReactNode {
   const screens = useScreens();
@@ -21,15 +24,20 @@ export function HomeScreen(): ReactNode {
   const modeUnderway = useRecorder(({ context }) => context.underway?.mode);
   const [size, onLayout] = useSize();
   const landscape = size !== null && size.width > size.height;
+  const short = size !== null && size.height < ROOM_FOR_ALL;
+  const interrupted = useRecorder(({ context }) => context.interruptedId !== null);
+  const modePicker = (
+    <ModePicker chosen={modeUnderway ?? mode} onChoose={setMode} disabled={!!modeUnderway} />
+  );
   return (
     <View onLayout={onLayout} style={[styles.screen, landscape && styles.sideBySide]}>
       <Page title="Record">
         <HomeNotices />
+        {interrupted && <LastJourney />}
+        {short && modePicker}
         <SensorChips />
-        {!modeUnderway && <LastJourney />}
-        <View style={styles.modes}>
-          <ModePicker chosen={modeUnderway ?? mode} onChoose={setMode} disabled={!!modeUnderway} />
-        </View>
+        <View style={styles.middle}>{!modeUnderway && !interrupted && <LastJourney />}</View>
+        {!short && modePicker}
       </Page>
       <View style={styles.start}>
         {modeUnderway ? (
@@ -45,6 +53,6 @@ export function HomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  modes: { marginTop: 'auto' },
-  start: { justifyContent: 'center', padding: SPACE.l, paddingTop: SPACE.s },
+  middle: { flexGrow: 1 },
+  start: { justifyContent: 'center', padding: SPACE.m, paddingTop: SPACE.s },
 });

@@ -13,13 +13,20 @@ import { useQuery } from '../state/use-query';
 import { useRecorder } from '../state/use-recorder';
 import { useStart } from '../state/use-start';
 import { useFormat } from '../wording/format';
+import { Emblem } from './Emblem';
+
+const APP_MARK = 'M28 84H67a17.5 17.5 0 0 0 0-35H33a17.5 17.5 0 0 1 0-35L76 14';
 
 async function lastJourney(
   { journeys }: Logbook,
   interruptedId: string | null,
-): Promise<Journey | null> {
-  const id = interruptedId ?? (await journeys.list({ limit: 1 }))[0]?.journey.id;
-  return id === undefined ? null : journeys.get(id);
+): Promise<{ journey: Journey | null; outline: string }> {
+  const [latest] = await journeys.list({ limit: 1 });
+  const id = interruptedId ?? latest?.journey.id;
+  return {
+    journey: id === undefined ? null : await journeys.get(id),
+    outline: latest?.outline || APP_MARK,
+  };
 }
 
 /** Offers to continue the journey that was cut off, or else the latest one. */
@@ -29,10 +36,20 @@ export function LastJourney(): ReactNode {
   const screens = useScreens();
   const start = useStart();
   const interruptedId = useRecorder(({ context }) => context.interruptedId);
-  const { value: journey } = useQuery(
+  const { value } = useQuery(
     useCallback((logbook) => lastJourney(logbook, interruptedId), [interruptedId]),
   );
-  if (!journey) return null;
+  if (!value) return null;
+  const { journey, outline } = value;
+  if (!journey) {
+    return (
+      <Emblem outline={outline}>
+        <Text tone="muted" style={styles.welcome}>
+          Choose how you travel, and tap Start.
+        </Text>
+      </Emblem>
+    );
+  }
 
   const { id, name, untrimmed } = journey;
   const travelled = `${format.distance(journey.distanceM).text} in ${format.roughDuration(journey.durationS)}`;
@@ -55,26 +72,33 @@ export function LastJourney(): ReactNode {
     );
   }
   return (
-    <View style={styles.row}>
-      <Touchable label={`Last journey: ${name}, ${travelled}`} onPress={open} style={styles.words}>
-        <Text variant="caption" tone="muted">
-          Last journey · {format.day(journey.startedAt, journey.utcOffsetMin)}
-        </Text>
-        <Text variant="label" numberOfLines={1}>
-          {name}
-        </Text>
-        <Text variant="note" tone="muted">
-          {travelled}
-        </Text>
-      </Touchable>
-      {continuing.map((action) => (
-        <Button key={action.label} {...action} />
-      ))}
-    </View>
+    <Emblem outline={outline}>
+      <View style={styles.row}>
+        <Touchable
+          label={`Last journey: ${name}, ${travelled}`}
+          onPress={open}
+          style={styles.words}
+        >
+          <Text variant="caption" tone="muted">
+            Last journey · {format.day(journey.startedAt, journey.utcOffsetMin)}
+          </Text>
+          <Text variant="label" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="note" tone="muted">
+            {travelled}
+          </Text>
+        </Touchable>
+        {continuing.map((action) => (
+          <Button key={action.label} {...action} />
+        ))}
+      </View>
+    </Emblem>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   words: { flex: 1 },
+  welcome: { textAlign: 'center' },
 });

@@ -22,7 +22,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     <>
       <RecordingBar />
       <View role="tablist" style={[styles.bar, { borderColor: rule }]}>
-        {state.routes.map(({ name }, index) => {
+        {state.routes.map(({ key, name }, index) => {
           const selected = index === state.index;
           const tone = selected ? 'accent' : 'muted';
           return (
@@ -31,7 +31,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               role="tab"
               label={name}
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                // A list scrolls to its top on this.
+                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
               style={[styles.tab, selected && { borderColor: accent }]}
             >
               <Icon name={ICONS[name as keyof TabRoutes]} tone={tone} />
