@@ -95,3 +95,8 @@ body {
   white-space: pre-wrap;
   overflow-wrap: anywhere;
 }
+
+/* A phone takes hidden tabs out of the view tree. A browser would let the keyboard into them. */
+.phone [aria-hidden='true']:has([tabindex]) {
+  visibility: hidden;
+}
