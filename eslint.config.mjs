@@ -85,7 +85,7 @@ export default defineConfig(
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   {
-    files: ['index.ts', '{src,dev,scripts}/**/*.{ts,tsx}'],
+    files: ['index.ts', '{src,dev,scripts,bench}/**/*.{ts,tsx}'],
     extends: [typescript.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { project: 'tsconfig.json' } },
     rules: {
