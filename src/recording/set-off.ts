@@ -44,7 +44,7 @@ export async function setOff(
   if (access !== 'granted') return access;
   await handset.backgroundWarning.prepare();
   const [mode, before] = await resolve(equipment, plan);
-  const timeLine = createTimeLine(clock, before ? lastMomentOf(before) : -Infinity);
+  const timeLine = createTimeLine(equipment, before ? lastMomentOf(before) : -Infinity);
   const openedAt = timeLine.now();
   const watch = await holdWatch(gps, mode).catch(gpsFailed);
   if (typeof watch === 'string') return watch;

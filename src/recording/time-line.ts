@@ -1,10 +1,16 @@
 import type { Clock } from '../time/clock';
+import type { Handset } from './handset';
 
 const DAY_MS = 86_400_000;
 /** How far a GPS's time may be from the time line before it is taken to be on another clock. */
 const TOLERANCE_MS = 5000;
 /** Fixes that were held up come in a rush. Those of another clock stay equally far behind. */
 const STEADY = { fixes: 3, forMs: 2000, withinMs: 500 };
+
+interface Phone {
+  clock: Clock;
+  handset: Handset;
+}
 
 /** A journey's one time line, which never runs backwards whatever the phone's clock does. */
 export interface TimeLine {
@@ -26,7 +32,11 @@ function watchLag(): (t: number, present: number) => boolean {
   };
 }
 
-function placeStamps(clock: Clock, now: () => number, shiftMs: number): TimeLine['ofStamp'] {
+function placeStamps(
+  { clock, handset }: Phone,
+  now: () => number,
+  shiftMs: number,
+): TimeLine['ofStamp'] {
   const runsBehind = watchLag();
   let steppedWhenAnchoredMs = clock.steppedBackMs();
   let aheadRunning = 0;
@@ -39,8 +49,9 @@ function placeStamps(clock: Clock, now: () => number, shiftMs: number): TimeLine
       (placed) => placed <= present + TOLERANCE_MS,
     );
     aheadRunning = t === undefined ? aheadRunning + 1 : 0;
-    // One wild stamp must not move those that follow it.
-    const onAnotherClock = t === undefined ? aheadRunning > 1 : runsBehind(t, present);
+    // One wild stamp must not move those that follow it, and in the background any fix may be late.
+    const onAnotherClock =
+      t === undefined ? aheadRunning > 1 : handset.inFront.get() && runsBehind(t, present);
     if (!onAnotherClock) return t ?? present;
     shiftMs = present - stamp;
     steppedWhenAnchoredMs += stepMs;
@@ -65,14 +76,15 @@ function placeTimesOfDay(now: () => number): TimeLine['ofTimeOfDay'] {
 }
 
 /** It starts at the wall clock, or just after `continuesFrom` if the clock is behind that. */
-export function createTimeLine(clock: Clock, continuesFrom: number): TimeLine {
+export function createTimeLine(phone: Phone, continuesFrom: number): TimeLine {
+  const { clock } = phone;
   const behindMs = continuesFrom - clock.now();
   const aheadOfWallMs = behindMs > 0 ? behindMs + 1 : 0;
   const originMs = aheadOfWallMs - clock.steppedBackMs();
   const now = (): number => Math.round(clock.steadyNow() + originMs);
   return {
     now,
-    ofStamp: placeStamps(clock, now, aheadOfWallMs),
+    ofStamp: placeStamps(phone, now, aheadOfWallMs),
     ofTimeOfDay: placeTimesOfDay(now),
   };
 }

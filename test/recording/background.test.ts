@@ -97,3 +97,18 @@ test('a journey that is read while late fixes split its chunks gives no point tw
   await app.wait(5);
   expect((await readAll(pages)).points).toEqual([]);
 });
+
+test('fixes that all come equally late in the background keep their own times', async () => {
+  const app = await launch();
+  app.follow(circuit.slice(0, 10));
+  await app.start();
+  await app.wait(9);
+  app.handset.inFront.set(false);
+  await app.wait(20);
+  for (const fix of circuit.slice(10, 60)) {
+    await app.wait(1);
+    app.gps.deliver([fix]);
+  }
+  app.handset.inFront.set(true);
+  expect((await app.stop()).seconds).toEqual(range(0, 59));
+});

@@ -12,6 +12,8 @@ export interface SimulatedGps extends PhoneGps {
   watching: Live<Mode | null>;
   /** In the background, fixes reach the app late, twice and out of order, as on Android. */
   send: (fix: Fix) => void;
+  /** Hands the app just these, at once. */
+  deliver: (fixes: Fix[]) => void;
 }
 
 export function createSimulatedGps(inFront: Live<boolean>): SimulatedGps {
@@ -54,6 +56,7 @@ export function createSimulatedGps(inFront: Live<boolean>): SimulatedGps {
       }
       return Promise.resolve({ worksInBackground: true, stop });
     },
+    deliver: (fixes) => deliver?.(fixes),
     send(fix) {
       if (!deliver || !signal.get()) return;
       if (inFront.get()) deliver([fix]);
