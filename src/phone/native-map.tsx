@@ -1,5 +1,5 @@
 import type * as MapLibre from '@maplibre/maplibre-react-native';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ZOOM_LIMITS, type Camera, type Drawing, type Maps } from '../screens/map/map-view';
 import { createFeed } from '../time/feed';
 
@@ -29,13 +29,14 @@ export function nativeMap(Native: Library): Maps['MapView'] {
 
   return function NativeMap({ mapStyle, goal, drawings, onMove, onRest, onDrawn, onFailure }) {
     const camera = useRef<MapLibre.CameraRef>(null);
+    const [loaded, setLoaded] = useState(false);
     useEffect(() => tileFailures.subscribe(onFailure), [onFailure]);
     useEffect(() => {
-      // A camera that is not on its map yet may refuse. It then starts from `initialViewState`.
+      // Until its map has loaded, a camera refuses or ignores this, so it is told again then.
       camera.current
         ?.setStop({ center: [goal.lon, goal.lat], zoom: goal.zoom, duration: 0 })
         .catch(() => undefined);
-    }, [goal]);
+    }, [goal, loaded]);
 
     return (
       <Native.Map
@@ -49,7 +50,10 @@ export function nativeMap(Native: Library): Maps['MapView'] {
         attribution={false}
         onRegionIsChanging={({ nativeEvent }) => onMove(cameraOf(nativeEvent))}
         onRegionDidChange={({ nativeEvent }) => onRest(cameraOf(nativeEvent))}
-        onDidFinishLoadingMap={() => onDrawn()}
+        onDidFinishLoadingMap={() => {
+          setLoaded(true);
+          onDrawn();
+        }}
         onDidFailLoadingMap={() => onFailure()}
       >
         <Native.Camera

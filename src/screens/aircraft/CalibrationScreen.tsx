@@ -6,6 +6,7 @@ import { Page } from '../design/Page';
 import { Row } from '../design/Row';
 import { Text } from '../design/Text';
 import { SPACE, type Tone } from '../design/tokens';
+import { useAnnouncement } from '../design/use-announcement';
 import { useApp } from '../state/app-context';
 import { useAttempt } from '../state/use-attempt';
 import { useLive } from '../state/use-live';
@@ -47,6 +48,7 @@ export function CalibrationScreen(): ReactNode {
     );
   }
 
+  useAnnouncement(outcome && OUTCOMES[outcome].words);
   const footer = (
     <>
       {outcome && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Text } from './Text';
 import { RADIUS, SPACE } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface Props extends Omit<TextInputProps, 'label' | 'error'> {
   label: string;
@@ -10,6 +11,7 @@ interface Props extends Omit<TextInputProps, 'label' | 'error'> {
 }
 
 export function Field({ label, error, ...input }: Props): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={{ gap: SPACE.xs }}>
       <Text variant="caption" tone="muted" aria-hidden>

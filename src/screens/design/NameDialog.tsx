@@ -35,7 +35,8 @@ export function NameDialog({ title, name, placeholder, onSave, onClose }: Props)
     <Panel title={title} place="top" onDismiss={unchanged ? onClose : undefined} buttons={buttons}>
       <Field
         label="Name"
-        value={typed}
+        // A value from outside the portal would arrive a render late, and make the caret jump.
+        defaultValue={name}
         placeholder={placeholder}
         error={error}
         maxLength={LONGEST_NAME}

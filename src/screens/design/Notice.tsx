@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { RADIUS, SPACE } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 export type Urgency = 'ink' | 'caution' | 'warning';
 
@@ -23,6 +24,7 @@ interface Props {
 
 /** A banner: what is the matter, and what to do about it. */
 export function Notice({ title, detail, urgency = 'caution', actions = [] }: Props): ReactNode {
+  useAnnouncement(title);
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: usePalette().raised }]}>
       <Icon name={URGENCY_ICONS[urgency]} tone={urgency} />

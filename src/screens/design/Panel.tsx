@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useCoverScreen } from './PanelHost';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { RADIUS, SPACE } from './tokens';
 
+const WIDEST = 480;
 const PLACES = { top: 'flex-start', middle: 'center', bottom: 'flex-end' } as const;
 
 interface Props {
@@ -20,6 +23,9 @@ interface Props {
 /** A dialog or a sheet, shown while it is mounted. Navigation hooks do not work inside it. */
 export function Panel({ title, place = 'middle', onDismiss, children, buttons }: Props): ReactNode {
   const { ground, rule } = usePalette();
+  // On iOS Paper puts a width and a maxWidth on different views, which pushes the panel aside.
+  const width = Math.min(WIDEST, useSafeAreaFrame().width - 2 * SPACE.s);
+  useCoverScreen();
   return (
     <Portal>
       <Modal
@@ -28,7 +34,7 @@ export function Panel({ title, place = 'middle', onDismiss, children, buttons }:
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Dismiss the dialog"
         style={[styles.overlay, { justifyContent: PLACES[place] }]}
-        contentContainerStyle={styles.holder}
+        contentContainerStyle={[styles.holder, { width }]}
       >
         <View
           role="dialog"
@@ -55,7 +61,7 @@ export function Panel({ title, place = 'middle', onDismiss, children, buttons }:
 
 const styles = StyleSheet.create({
   overlay: { padding: SPACE.s, alignItems: 'center' },
-  holder: { width: '100%', maxWidth: 480, maxHeight: '100%', borderRadius: RADIUS.panel },
+  holder: { maxHeight: '100%', borderRadius: RADIUS.panel },
   panel: {
     flexShrink: 1,
     gap: SPACE.m,

@@ -1,10 +1,13 @@
-import { createContext, use, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useApp } from '../state/app-context';
 import { Text } from './Text';
 import { usePalette } from './theme';
-import { RADIUS } from './tokens';
+import { RADIUS, SPACE } from './tokens';
+import { useAnnouncement } from './use-announcement';
+
+const SHOWN_MS = 6000;
 
 const ToastContext = createContext<(message: string) => void>(() => undefined);
 
@@ -14,31 +17,38 @@ export function useToast(): (message: string) => void {
 }
 
 export function Toasts({ children }: { children: ReactNode }): ReactNode {
+  const { clock } = useApp();
   const { raised, muted } = usePalette();
-  const { top } = useSafeAreaInsets();
-  const [message, setMessage] = useState<string | null>(null);
+  const { top, left, right } = useSafeAreaInsets();
+  const [message, setMessage] = useState<string>();
+  useAnnouncement(message);
+  useEffect(
+    () => (message ? clock.after(SHOWN_MS, () => setMessage(undefined)) : undefined),
+    [clock, message],
+  );
   return (
     <ToastContext value={setMessage}>
-      <Portal.Host>{children}</Portal.Host>
-      {message !== null && (
-        <Snackbar
-          key={message}
-          visible
+      {children}
+      {message !== undefined && (
+        <View
           role="status"
-          duration={6000}
-          onDismiss={() => setMessage(null)}
-          wrapperStyle={[styles.place, { top }]}
-          style={[styles.toast, { backgroundColor: raised, borderColor: muted }]}
+          style={[styles.toast, { top, left, right, backgroundColor: raised, borderColor: muted }]}
         >
           <Text variant="caption">{message}</Text>
-        </Snackbar>
+        </View>
       )}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
-  // At the top and deaf to touches, it is never in the way of Start, Stop or the tabs.
-  place: { bottom: 'auto', pointerEvents: 'none' },
-  toast: { borderWidth: 1, borderRadius: RADIUS.control },
+  toast: {
+    position: 'absolute',
+    margin: SPACE.s,
+    padding: SPACE.m,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    // Unlike Paper's Snackbar, it never swallows a tap that was meant for what lies under it.
+    pointerEvents: 'none',
+  },
 });

@@ -17,7 +17,7 @@ function JobDialog({ title, fraction, cancel }: Job): ReactNode {
   if (!slow)
     return (
       <Portal>
-        <View style={StyleSheet.absoluteFill} />
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
       </Portal>
     );
   return (

@@ -1,5 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Button } from '../design/Button';
 import { ConfirmDialog } from '../design/ConfirmDialog';
 import { Field } from '../design/Field';
@@ -21,7 +22,10 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>): 
   const [log, setLog] = useState<string>();
   const [leaving, setLeaving] = useState<NavigationAction>();
   const isBlank = message.trim() === '';
-  usePreventRemove(!isBlank && message !== handedOver, ({ data }) => setLeaving(data.action));
+  usePreventRemove(!isBlank && message !== handedOver, ({ data }) => {
+    Keyboard.dismiss();
+    setLeaving(data.action);
+  });
 
   // The message stays afterwards, since the system does not say whether it was really sent.
   function send(): void {

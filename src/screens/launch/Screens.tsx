@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import type { App } from '../../app';
+import { PanelHost } from '../design/PanelHost';
 import { DAY_THEME, NIGHT_THEME } from '../design/theme';
 import { Toasts } from '../design/Toasts';
 import { Navigator } from '../navigation/Navigator';
@@ -29,9 +30,11 @@ export function Screens({ app }: { app: App }): ReactNode {
       <FormatContext value={format}>
         <Themed theme={theme}>
           <Toasts>
-            <NavigationContainer theme={theme.navigation} documentTitle={{ enabled: false }}>
-              <Navigator />
-            </NavigationContainer>
+            <PanelHost>
+              <NavigationContainer theme={theme.navigation} documentTitle={{ enabled: false }}>
+                <Navigator />
+              </NavigationContainer>
+            </PanelHost>
           </Toasts>
         </Themed>
       </FormatContext>

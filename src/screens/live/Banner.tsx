@@ -1,9 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FittedText } from '../design/FittedText';
 import { Icon } from '../design/Icon';
 import { URGENCY_ICONS } from '../design/Notice';
 import { SPACE } from '../design/tokens';
+import { useAnnouncement } from '../design/use-announcement';
 import { useSize } from '../design/use-size';
 import { useApp } from '../state/app-context';
 import { useGravestAlert } from './use-gravest-alert';
@@ -16,10 +17,9 @@ export function Banner(): ReactNode {
   const announced = alert?.urgency === 'ink' ? undefined : alert?.title;
   const width = (room?.width ?? 0) - 20 - SPACE.s;
 
+  useAnnouncement(announced);
   useEffect(() => {
-    if (announced === undefined) return;
-    handset.vibrate();
-    AccessibilityInfo.announceForAccessibility(announced);
+    if (announced) handset.vibrate();
   }, [handset, announced]);
 
   return (

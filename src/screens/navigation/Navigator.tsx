@@ -22,6 +22,8 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 const OWN_HEADER = { headerShown: false };
+/** Or iOS would take a drag on a map or a slider for a swipe back. */
+const DRAGGED_ON = { fullScreenGestureEnabled: false };
 
 function Tabs(): ReactNode {
   return (
@@ -45,8 +47,8 @@ export function Navigator(): ReactNode {
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Live" component={LiveScreen} />
-          <Stack.Screen name="Detail" component={DetailScreen} />
-          <Stack.Screen name="Edit" component={EditScreen} />
+          <Stack.Screen name="Detail" component={DetailScreen} options={DRAGGED_ON} />
+          <Stack.Screen name="Edit" component={EditScreen} options={DRAGGED_ON} />
           <Stack.Screen name="Totals" component={TotalsScreen} />
           <Stack.Screen name="OrphanExports" component={OrphanExportsScreen} />
           <Stack.Screen name="Calibration" component={CalibrationScreen} />

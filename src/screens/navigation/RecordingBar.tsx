@@ -19,7 +19,7 @@ function Travelled(): ReactNode {
       `${format.duration(elapsedS).text} · ${format.distance(distanceM).text}`,
   );
   return (
-    <Text variant="caption" style={styles.travelled}>
+    <Text maxFontSizeMultiplier={1.4} variant="caption" style={styles.travelled}>
       {text}
     </Text>
   );
@@ -42,7 +42,7 @@ export function RecordingBar(): ReactNode {
       style={[styles.bar, { backgroundColor: raised, borderColor: rule }]}
     >
       <Icon name={paused ? 'pause-circle' : 'record-circle'} tone={tone} size={20} />
-      <Text variant="label" tone={tone}>
+      <Text maxFontSizeMultiplier={1.4} variant="label" tone={tone}>
         {status}
       </Text>
       <Travelled />
