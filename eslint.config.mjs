@@ -92,6 +92,8 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  // Its own packages are installed only when it runs. TypeScript checks its imports.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': 'off' } },
   {
     files: ['index.ts', 'src/**'],
     rules: {

@@ -15,7 +15,7 @@ export interface Gazetteer extends PlaceNamer {
   placesIn: (bounds: Bounds) => Promise<Place[]>;
 }
 
-const NAMING_RADIUS_M = 25_000;
+export const NAMING_RADIUS_M = 25_000;
 
 /** Loads on first use. While loading fails it knows no place, and tries again at each use. */
 export function createGazetteer(

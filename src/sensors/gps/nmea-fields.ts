@@ -6,7 +6,7 @@ import type { ReceiverFix } from './receiver';
 export type Instant = Record<SentenceType, string[] | null>;
 
 export const MS_PER_KNOT = 0.514444;
-const METRES_PER_HDOP = 5;
+export const METRES_PER_HDOP = 5;
 
 function numberIn(field: string | undefined): number | null {
   if (!field) return null;
