@@ -39,6 +39,22 @@ function readColumn(reader: PbfReader, stepsPerUnit: number): Column {
   return column;
 }
 
+function readLine(reader: PbfReader): Vertex[] {
+  const columns = Object.fromEntries(
+    VERTEX_FIELDS.map((field) => [field, readColumn(reader, VERTEX_STEPS[field])]),
+  ) as { [Field in keyof Vertex]: Vertex[Field][] };
+  return columns.t.map((t, index) => ({
+    t,
+    lat: columns.lat[index]!,
+    lon: columns.lon[index]!,
+    segment: columns.segment[index]!,
+    distanceM: columns.distanceM[index]!,
+    speedMs: columns.speedMs[index] ?? null,
+    altM: columns.altM[index] ?? null,
+    hr: columns.hr[index] ?? null,
+  }));
+}
+
 export function encodeOverview({ line, charts }: Overview): Uint8Array {
   const writer = startBlob();
   for (const field of VERTEX_FIELDS) {
@@ -56,17 +72,12 @@ export function encodeOverview({ line, charts }: Overview): Uint8Array {
 export function decodeOverview(blob: unknown): Overview | null {
   const reader = openBlob(blob);
   if (reader === null) return null;
-  const line: Partial<Record<keyof Vertex, number | null>>[] = [];
-  for (const field of VERTEX_FIELDS) {
-    readColumn(reader, VERTEX_STEPS[field]).forEach((value, index) => {
-      (line[index] ??= {})[field] = value;
-    });
-  }
+  const line = readLine(reader);
   const charts: Overview['charts'] = {};
   for (const series of SERIES) {
     const least = readColumn(reader, CHART_STEPS);
     const greatest = readColumn(reader, CHART_STEPS);
     if (least.length > 0) charts[series] = { least, greatest };
   }
-  return { line: line as Vertex[], charts };
+  return { line, charts };
 }
