@@ -4,10 +4,6 @@ import { sqliteConnection } from '../../src/phone/sqlite-connection';
 
 const generation = (): number => Number(localStorage.getItem('database-generation'));
 
-function fromHex(hex: string): Uint8Array {
-  return new Uint8Array(hex.length / 2).map((_, at) => parseInt(hex.slice(2 * at, 2 * at + 2), 16));
-}
-
 /**
  * The web build of expo-sqlite gives a blob as a view of SQLite's memory. The next row overwrites
  * it, and all that memory is copied to the page along with it. So blobs travel as text.
@@ -36,7 +32,7 @@ function withBlobsAsText(database: SQLiteDatabase): SqlConnection {
     const rows = await connection.all<Record<string, SqlValue>>(asText, params);
     return rows.map((row) => {
       const valueOf = (name: string): unknown =>
-        row[`${name} is hex`] ? fromHex(row[name] as string) : row[name];
+        row[`${name} is hex`] ? Uint8Array.fromHex(row[name] as string) : row[name];
       return Object.fromEntries(names.map((name) => [name, valueOf(name)])) as Row;
     });
   }
@@ -46,7 +42,12 @@ function withBlobsAsText(database: SQLiteDatabase): SqlConnection {
 
 /** The web build of expo-sqlite cannot rename a file, so one is set aside by opening the next. */
 export const browserDatabase: DatabaseFile = {
-  open: async () => withBlobsAsText(await openDatabaseAsync(`logbook-${generation()}.db`)),
+  async open() {
+    const database = await openDatabaseAsync(`logbook-${generation()}.db`);
+    // With no shared memory, SQLite keeps a write-ahead log as on the phone only in this mode.
+    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+    return withBlobsAsText(database);
+  },
   setAside: () =>
     Promise.resolve(localStorage.setItem('database-generation', String(generation() + 1))),
 };
