@@ -58,6 +58,14 @@ export function createJourneyReader(store: Store): JourneyReader {
     return decodeOverview(row?.content);
   }
 
+  /** The phone writes files synchronously, so all the pages of one query would make one long task. */
+  async function* oneAtATime(pages: AsyncIterable<Page>): AsyncGenerator<Page> {
+    for await (const page of pages) {
+      yield page;
+      await database.giveWay();
+    }
+  }
+
   const lend =
     (windowFor: (journey: Journey) => Span): WithTrack =>
     (id, use) =>
@@ -66,7 +74,8 @@ export function createJourneyReader(store: Store): JourneyReader {
         const journey = await upToDate(entry);
         const window = windowFor(journey);
         const markers = await readMarkers(database, entry.key, window);
-        return use({ journey, markers, pages: () => watchedPages(entry.key, journey, window) });
+        const pages: Track['pages'] = () => oneAtATime(watchedPages(entry.key, journey, window));
+        return use({ journey, markers, pages });
       });
 
   return {

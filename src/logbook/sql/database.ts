@@ -10,6 +10,8 @@ export interface Database {
   read: <Row>(...statement: Statement) => Promise<Row[]>;
   /** All the statements or none. */
   write: (statements: Statement[]) => Promise<void>;
+  /** Lets fixes, taps and the recording's writes through, also where timers are frozen. */
+  giveWay: () => Promise<void>;
   /** Empties the write-ahead log, which still holds copies of what was deleted. */
   purgeLog: () => Promise<void>;
   close: () => Promise<void>;
@@ -51,6 +53,7 @@ export function createDatabase(connection: SqlConnection): Database {
           ? inTransaction(connection, () => runAll(statements))
           : runAll(statements),
       ),
+    giveWay: () => enqueue(() => connection.exec('SELECT 1')),
     purgeLog: () => enqueue(() => connection.exec('PRAGMA wal_checkpoint(TRUNCATE)')),
     close: () => enqueue(connection.close),
   };
