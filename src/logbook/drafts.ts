@@ -31,6 +31,7 @@ export interface Drafts {
   publish: (drafts: FinishedDraft[], options?: { byIdAlone: boolean }) => Promise<Journey[]>;
 }
 
+const LISTED = '(SELECT value FROM json_each(?))';
 const UNPUBLISHED = 'key NOT IN (SELECT key FROM journey)';
 /** No journey has this id. Taking turns on it keeps two imports of one file from both adding it. */
 const PUBLISHING = 'publishing';
@@ -44,9 +45,13 @@ export function putDraft(draft: FinishedDraft): Statement[] {
 export function createDrafts(store: Store): Drafts {
   const { database, inTurn, changed, report } = store;
 
-  async function isStored(id: string, fingerprint: string | null): Promise<boolean> {
-    const sql = 'SELECT 1 FROM journey WHERE id = ? OR fingerprint = ?';
-    return (await database.read(sql, id, fingerprint)).length > 0;
+  /** The ids and fingerprints of the journeys that have one of these. */
+  async function storedMarks(marks: string[]): Promise<Set<string | null>> {
+    const rows = await database.read<{ id: string; fingerprint: string | null }>(
+      `SELECT id, fingerprint FROM journey WHERE id IN ${LISTED} OR fingerprint IN ${LISTED}`,
+      ...[JSON.stringify(marks), JSON.stringify(marks)],
+    );
+    return new Set(rows.flatMap(({ id, fingerprint }) => [id, fingerprint]));
   }
 
   return {
@@ -65,19 +70,19 @@ export function createDrafts(store: Store): Drafts {
           };
         });
       } finally {
-        const sql = `DELETE FROM track WHERE key IN (SELECT value FROM json_each(?)) AND ${UNPUBLISHED}`;
+        const sql = `DELETE FROM track WHERE key IN ${LISTED} AND ${UNPUBLISHED}`;
         await database.write([[sql, JSON.stringify(keys)]]).catch(report);
       }
     },
     publish: (drafts, options) =>
       inTurn([PUBLISHING], async () => {
+        const marksOf = ({ header: { id }, fingerprint }: FinishedDraft): string[] =>
+          options?.byIdAlone || fingerprint === null ? [id] : [id, fingerprint];
+        const seen = await storedMarks(drafts.flatMap(marksOf));
         const fresh: FinishedDraft[] = [];
-        const seen = new Set<string | null>();
         for (const draft of drafts) {
-          const { id } = draft.header;
-          const fingerprint = options?.byIdAlone ? null : draft.fingerprint;
-          if (seen.has(id) || seen.has(fingerprint) || (await isStored(id, fingerprint))) continue;
-          seen.add(id).add(fingerprint ?? id);
+          if (marksOf(draft).some((mark) => seen.has(mark))) continue;
+          marksOf(draft).forEach((mark) => seen.add(mark));
           fresh.push(draft);
         }
         await database.write(fresh.flatMap(putDraft));
