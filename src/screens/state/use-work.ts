@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { createLive, type Live } from '../../time/live';
 import { Cancelled, type Progress } from '../../time/progress';
 import { useAttempt } from './use-attempt';
@@ -33,7 +33,8 @@ export function useWork(): Work {
     running.current = true;
     const fraction = createLive(0);
     const cancelled = createLive(false);
-    setJob({ title, fraction, cancel: () => cancelled.set(true) });
+    // Rendered apart from the tap, as the two together would hold up a recording.
+    startTransition(() => setJob({ title, fraction, cancel: () => cancelled.set(true) }));
     const progress: Progress = (reached) => {
       if (cancelled.get()) throw new Cancelled();
       fraction.set(reached);
