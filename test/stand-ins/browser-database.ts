@@ -1,8 +1,27 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 import type { DatabaseFile, SqlConnection, SqlValue } from '../../src/logbook/sql/database-file';
 import { sqliteConnection } from '../../src/phone/sqlite-connection';
 
 const generation = (): number => Number(localStorage.getItem('database-generation'));
+
+interface TextQuery {
+  names: string[];
+  statement: SQLiteStatement;
+}
+
+async function prepareAsText(database: SQLiteDatabase, sql: string): Promise<TextQuery> {
+  const original = await database.prepareAsync(sql);
+  const names = await original.getColumnNamesAsync();
+  await original.finalizeAsync();
+  const columns = names.map((name) => {
+    const isBlob = `typeof("${name}") = 'blob'`;
+    return `${isBlob} AS "${name} is hex", iif(${isBlob}, hex("${name}"), "${name}") AS "${name}"`;
+  });
+  return {
+    names,
+    statement: await database.prepareAsync(`SELECT ${columns.join()} FROM (${sql})`),
+  };
+}
 
 /**
  * The web build of expo-sqlite gives a blob as a view of SQLite's memory. The next row overwrites
@@ -10,26 +29,16 @@ const generation = (): number => Number(localStorage.getItem('database-generatio
  */
 function withBlobsAsText(database: SQLiteDatabase): SqlConnection {
   const connection = sqliteConnection(database);
-  const knownColumns = new Map<string, string[]>();
-
-  async function columnsOf(sql: string): Promise<string[]> {
-    if (!knownColumns.has(sql)) {
-      const statement = await database.prepareAsync(sql);
-      knownColumns.set(sql, await statement.getColumnNamesAsync());
-      await statement.finalizeAsync();
-    }
-    return knownColumns.get(sql)!;
-  }
+  const prepared = new Map<string, TextQuery>();
 
   async function all<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
     if (!sql.startsWith('SELECT')) return connection.all(sql, params);
-    const names = await columnsOf(sql);
-    const columns = names.map((name) => {
-      const isBlob = `typeof("${name}") = 'blob'`;
-      return `${isBlob} AS "${name} is hex", iif(${isBlob}, hex("${name}"), "${name}") AS "${name}"`;
-    });
-    const asText = `SELECT ${columns.join()} FROM (${sql})`;
-    const rows = await connection.all<Record<string, SqlValue>>(asText, params);
+    const { names, statement } = prepared.get(sql) ?? (await prepareAsText(database, sql));
+    // One that has failed would give the same error at its next use.
+    prepared.delete(sql);
+    const result = await statement.executeAsync<Record<string, SqlValue>>(params);
+    const rows = await result.getAllAsync();
+    prepared.set(sql, { names, statement });
     return rows.map((row) => {
       const valueOf = (name: string): unknown =>
         row[`${name} is hex`] ? Uint8Array.fromHex(row[name] as string) : row[name];

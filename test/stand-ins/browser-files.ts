@@ -1,5 +1,11 @@
+import { AsyncZipDeflate, ZipDeflate } from 'fflate';
 import type { Files, FileSink, PickedFile } from '../../src/exchange/files';
 import { zipInto } from './zip';
+
+/** The browser's writes are slow and asynchronous. Gathered, they are more like the phone's. */
+const WRITES_PER_FLUSH = 16;
+/** The phone zips on another thread. */
+const WORTH_A_WORKER_BYTES = 1e6;
 
 async function folderAt(names: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
   let folder = await navigator.storage.getDirectory();
@@ -44,7 +50,15 @@ function picked(file: File): PickedFile {
 
 async function create(path: string): Promise<FileSink> {
   const stream = await (await handleAt(path, true)).createWritable();
-  return { write: (bytes) => stream.write(bytes as BufferSource), close: () => stream.close() };
+  const waiting: BlobPart[] = [];
+  const flush = (): Promise<void> => stream.write(new Blob(waiting.splice(0)));
+  return {
+    async write(bytes) {
+      waiting.push(bytes as BlobPart);
+      if (waiting.length === WRITES_PER_FLUSH) await flush();
+    },
+    close: () => flush().then(() => stream.close()),
+  };
 }
 
 /** The browser's private file system in place of the documents folder. Sharing downloads. */
@@ -62,7 +76,11 @@ export const browserFiles: Files = {
     ),
   sizeBytes: (path) => fileAt(path).then(({ size }) => size, ifMissing(null)),
   zip: async (paths, target) =>
-    zipInto(await create(target), (await Promise.all(paths.map(fileAt))).map(picked)),
+    zipInto(
+      await create(target),
+      (await Promise.all(paths.map(fileAt))).map(picked),
+      ({ sizeBytes }) => (sizeBytes > WORTH_A_WORKER_BYTES ? AsyncZipDeflate : ZipDeflate),
+    ),
   async share(path) {
     const file = await fileAt(path);
     Object.assign(document.createElement('a'), {
