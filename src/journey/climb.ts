@@ -1,6 +1,7 @@
 const SMOOTHING_MS = 20_000;
 /** A change of direction counts once the altitude has come back by more than this. */
 const HYSTERESIS_M = 3;
+const CLIFF_M = 30;
 
 /** Ascent and descent from noisy altitudes, measured from valley to peak. */
 export interface Climb {
@@ -23,6 +24,11 @@ export function createClimb(): Climb {
     gainM: 0,
     lossM: 0,
     smooth(t, altM) {
+      // Many devices and files give exactly 0 for an altitude that they do not know.
+      if (smoothedM !== null && Math.abs(altM - smoothedM) > CLIFF_M) {
+        if (altM === 0) return;
+        if (smoothedM === 0) climb.restart();
+      }
       const weight = 1 - Math.exp((smoothedAt - t) / SMOOTHING_MS);
       smoothedM = smoothedM === null ? altM : smoothedM + weight * (altM - smoothedM);
       smoothedAt = t;

@@ -3,6 +3,7 @@ import { haversineM } from './geodesy';
 import type { TrackPoint } from './point';
 import { LONGEST_STEP_MS, pausedBetween } from './segments';
 import type { Span } from './span';
+import { speedBetween } from './strays';
 
 const MOVING_ABOVE_MS = 0.5;
 /** At rest, a position must drift at least this far before it counts as distance. */
@@ -30,6 +31,8 @@ export function createOdometer(pauses: readonly Span[]): (point: TrackPoint) => 
   const recentSpeeds = new Array<number>(SPEED_WINDOW).fill(0);
   let speedCount = 0;
   let previous: TrackPoint | null = null;
+  let beforePrevious: TrackPoint | null = null;
+  let reportsSpeed = false;
   // Where distance was last counted. It stays put at rest, so that jitter adds nothing.
   let anchor: TrackPoint;
   let segment = -1;
@@ -44,6 +47,15 @@ export function createOdometer(pauses: readonly Span[]): (point: TrackPoint) => 
     maxSpeedMs = Math.max(maxSpeedMs, median);
   }
 
+  /** From the positions alone. A short hop there and back again is no movement. */
+  function paceOf(point: TrackPoint, awayM: number, jitterM: number): number {
+    const hoppedBack =
+      beforePrevious &&
+      awayM <= jitterM &&
+      speedBetween(beforePrevious, point) <= MOVING_ABOVE_MS / 2;
+    return hoppedBack ? 0 : (awayM * 1000) / (point.t - anchor.t);
+  }
+
   /** Returns the speed at the point. */
   function travel(from: TrackPoint, point: TrackPoint): number {
     const stepMs = point.t - from.t;
@@ -51,18 +63,19 @@ export function createOdometer(pauses: readonly Span[]): (point: TrackPoint) => 
     const stepSpeedMs = (stepM * 1000) / stepMs;
     const awayM = anchor === from ? stepM : haversineM(anchor, point);
     const afterGap = stepMs > LONGEST_STEP_MS;
-    const paceMs = afterGap
-      ? stepSpeedMs
-      : (point.speedMs ?? (awayM * 1000) / (point.t - anchor.t));
+    const jitterM = Math.max(LEAST_DRIFT_M, (point.accuracyM ?? 0) + (anchor.accuracyM ?? 0));
+    // Some files give 0 for every speed. The first that is not shows that this track does not.
+    reportsSpeed ||= !!point.speedMs;
+    const reportedMs = reportsSpeed || stepM <= jitterM ? point.speedMs : null;
+    const paceMs = afterGap ? stepSpeedMs : (reportedMs ?? paceOf(point, awayM, jitterM));
     const moving = paceMs > MOVING_ABOVE_MS;
     if (afterGap) segment++;
     if (moving) movingMs += stepMs;
-    const doubtM = (point.accuracyM ?? 0) + (anchor.accuracyM ?? 0);
-    if (moving || awayM > Math.max(LEAST_DRIFT_M, doubtM)) {
+    if (moving || awayM > jitterM) {
       distanceM += awayM;
       anchor = point;
     }
-    const speedMs = point.speedMs ?? stepSpeedMs;
+    const speedMs = reportedMs ?? stepSpeedMs;
     noteSpeed(speedMs);
     return speedMs;
   }
@@ -80,6 +93,7 @@ export function createOdometer(pauses: readonly Span[]): (point: TrackPoint) => 
     }
     if (point.altM !== null) climb.smooth(point.t, point.altM);
     if (anchor === point) climb.count();
+    beforePrevious = previous;
     previous = point;
     return {
       point,

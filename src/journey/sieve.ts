@@ -1,7 +1,8 @@
 import { haversineM } from './geodesy';
 import type { TrackPoint } from './point';
-import { startsSegment } from './segments';
+import { pausedBetween, startsSegment } from './segments';
 import type { Span } from './span';
+import { isDetour, isJump, QUORUM, secondsBetween, speedBetween, withoutStrays } from './strays';
 
 export const WORST_ACCURACY_M = 50;
 /** Closer together than this, the noise between fixes outweighs the movement. */
@@ -20,27 +21,6 @@ export interface Sieve {
   finish: () => void;
 }
 
-const secondsBetween = (a: TrackPoint, b: TrackPoint): number => Math.abs(b.t - a.t) / 1000;
-const speedBetween = (a: TrackPoint, b: TrackPoint): number =>
-  haversineM(a, b) / secondsBetween(a, b);
-
-/** Further than twice the speed so far, plus an acceleration of 1 g, could have carried one. */
-function isJump(stepM: number, seconds: number, speedMs: number): boolean {
-  return stepM > 50 + 2 * speedMs * seconds + 5 * seconds * seconds;
-}
-
-/** The largest group of opening points that lie within reach of one of them. */
-function withoutStrays(opening: TrackPoint[]): TrackPoint[] {
-  if (opening.length < 3) return opening;
-  const speeds = opening.slice(1).map((point, index) => speedBetween(opening[index]!, point));
-  const usualSpeedMs = speeds.sort((a, b) => a - b)[(speeds.length - 1) >> 1]!;
-  return opening
-    .map((a) =>
-      opening.filter((b) => !isJump(haversineM(a, b), secondsBetween(a, b), usualSpeedMs)),
-    )
-    .reduce((largest, group) => (group.length >= largest.length ? group : largest));
-}
-
 /** Passes on, in order, the points that count for figures and for the drawn line. */
 export function createSieve(
   pauses: readonly Span[],
@@ -49,6 +29,9 @@ export function createSieve(
 ): Sieve {
   let opening: TrackPoint[] | null = [];
   let previous: TrackPoint | null = null;
+  let lastPassed: TrackPoint | null = null;
+  /** A segment of one fix, which only the next segment can judge. */
+  let lone: TrackPoint | undefined;
   let previousSpeedMs = 0;
   let jumpsRunning = 0;
   let enoughSatellitesAt = -Infinity;
@@ -61,14 +44,29 @@ export function createSieve(
     return false;
   }
 
+  function pass(point: TrackPoint): void {
+    lastPassed = point;
+    onPoint(point);
+  }
+
+  function settleLone(after: TrackPoint[]): void {
+    if (!lone) return;
+    const canJudge =
+      after.length >= QUORUM && !pausedBetween(pauses, (lastPassed ?? lone).t, after[0]!.t);
+    if (!canJudge || !isDetour(lastPassed, lone, after)) pass(lone);
+    lone = undefined;
+  }
+
   function closeOpening(): void {
     if (opening === null) return;
     const kept = withoutStrays(opening);
     opening = null;
     previous = kept[kept.length - 1] ?? null;
-    previousSpeedMs = previous && kept.length > 1 ? speedBetween(kept[0]!, previous) : 0;
+    previousSpeedMs = previous ? speedBetween(kept[0]!, previous) : 0;
     jumpsRunning = 0;
-    kept.forEach((point) => onPoint(point));
+    settleLone(kept);
+    if (kept.length === 1) [lone] = kept;
+    else kept.forEach(pass);
   }
 
   function follow(from: TrackPoint, point: TrackPoint): void {
@@ -78,7 +76,7 @@ export function createSieve(
     jumpsRunning = 0;
     previous = point;
     previousSpeedMs = stepM / seconds;
-    onPoint(point);
+    pass(point);
   }
 
   function add(point: TrackPoint): void {
@@ -95,5 +93,11 @@ export function createSieve(
     }
   }
 
-  return { add, finish: closeOpening };
+  return {
+    add,
+    finish() {
+      closeOpening();
+      settleLone([]);
+    },
+  };
 }

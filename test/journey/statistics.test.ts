@@ -21,6 +21,29 @@ describe('distance', () => {
     expect(fold(leg({ seconds: 600, speedMs: 0, each })).distanceM).toBe(0);
   });
 
+  test('nor does it when no speed is reported', () => {
+    const each = (second: number) => ({
+      ...destination(PORTVILLE, 90, (second % 2) * 2),
+      speedMs: null,
+    });
+    expect(fold(leg({ seconds: 600, speedMs: 0, each })).distanceM).toBeLessThan(10);
+  });
+
+  test('a first fix that is two hours old and 30 km away does not count', () => {
+    const stale = point({ t: at(-7200), ...destination(PORTVILLE, 90, 30_000) });
+    expect(fold([stale, ...walk])).toMatchObject({
+      distanceM: expect.closeTo(840, 0),
+      start: PORTVILLE,
+    });
+  });
+
+  test('a lone fix between two gaps counts, unless it is a stray', () => {
+    const inTunnel = ({ t }: TrackPoint) => t <= at(265) || t === at(300) || t >= at(335);
+    expect(fold(withStray(walk, 300).filter(inTunnel)).distanceM).toBeCloseTo(840, 0);
+    const bend = walk.with(300, point({ t: at(300), ...destination(walk[300]!, 90, 49) }));
+    expect(fold(bend.filter(inTunnel)).distanceM).toBeCloseTo(840 + 98 * (Math.SQRT2 - 1), 0);
+  });
+
   test('an hour of slow drift is counted', () => {
     const { distanceM } = fold(leg({ seconds: 3600, speedMs: 0.3 }));
     expect(Math.abs(distanceM / 1080 - 1)).toBeLessThan(0.03);
@@ -118,6 +141,14 @@ describe('speed', () => {
     expect(totals).toMatchObject({ distanceM: expect.closeTo(91_500, 0), avgSpeedMs: 25 });
   });
 
+  test('a drive whose speeds are all 0 gets them from its positions', () => {
+    const totals = fold(leg({ seconds: 600, speedMs: 25, each: () => ({ speedMs: 0 }) }));
+    expect(totals).toMatchObject({
+      avgSpeedMs: expect.closeTo(25, 1),
+      maxSpeedMs: expect.closeTo(25, 1),
+    });
+  });
+
   test('standing still does not lower the average', () => {
     const rest = leg({ seconds: 600, speedMs: 0, startS: 601, from: walk[600] });
     expect(fold([...walk, ...rest])).toMatchObject({ avgSpeedMs: 1.4, movingS: 600 });
@@ -140,6 +171,11 @@ describe('climb', () => {
 
   test('an unknown altitude is no valley', () => {
     const each = (second: number) => ({ altM: second > 100 && second < 200 ? null : 800 });
+    expect(fold(leg({ seconds: 300, speedMs: 1.4, each })).elevGainM).toBe(0);
+  });
+
+  test('an altitude of 0 that stands for unknown is no valley either', () => {
+    const each = (second: number) => ({ altM: second < 3 || second === 100 ? 0 : 800 });
     expect(fold(leg({ seconds: 300, speedMs: 1.4, each })).elevGainM).toBe(0);
   });
 
