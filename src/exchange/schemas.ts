@@ -1,11 +1,14 @@
 import * as v from 'valibot';
 import { MODES } from '../journey/journey';
+import { END_OF_TIME } from '../journey/span';
 
 const between = (least: number, greatest: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.minValue(least), v.maxValue(greatest));
 
-const moment = v.pipe(v.number(), v.safeInteger());
+const moment = v.pipe(between(0, 1e13), v.integer());
 const span = v.object({ from: moment, to: moment });
+/** One that a kill cut off has no end. */
+const pause = v.object({ from: moment, to: v.union([moment, v.literal(END_OF_TIME)]) });
 const text = v.nullish(v.string(), null);
 
 /** A journey's header as a JSON file or a backup carries it. */
@@ -22,7 +25,7 @@ export const headerSchema = v.object({
   endedAt: v.nullable(moment),
   utcOffsetMin: between(-24 * 60, 24 * 60),
   pauses: v.pipe(
-    v.array(span),
+    v.array(pause),
     v.everyItem(({ from, to }, index, all) => from <= to && from >= (all[index - 1]?.to ?? from)),
   ),
   untrimmed: v.nullable(span),

@@ -5,7 +5,7 @@ import type { Span } from './span';
 export const MODES = ['car', 'motorbike', 'boat', 'plane', 'foot', 'bicycle'] as const;
 export type Mode = (typeof MODES)[number];
 
-export type JourneyState = 'recording' | 'saved' | 'interrupted';
+type JourneyState = 'recording' | 'saved' | 'interrupted';
 
 /** What is known of a journey apart from its samples. Times are epoch ms. */
 export interface JourneyHeader {

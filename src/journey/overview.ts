@@ -7,7 +7,7 @@ import type { Span } from './span';
 
 /** `bp` is the systolic pressure. */
 export const SERIES = ['speed', 'altitude', 'hr', 'spo2', 'temp', 'bp', 'diastolic'] as const;
-export type Series = (typeof SERIES)[number];
+type Series = (typeof SERIES)[number];
 
 /** All that Journey Detail draws at first. Its size does not grow with the journey. */
 export interface Overview {

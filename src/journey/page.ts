@@ -1,6 +1,6 @@
 import type { TrackPoint } from './point';
 import type { SensorReading } from './reading';
-import { within, type Span } from './span';
+import { fractionOf, within, type Span } from './span';
 
 /** Some of a journey's samples. When read, both lists are in time order, after all earlier pages. */
 export interface Page {
@@ -30,6 +30,18 @@ export function lastTimeOf({ points, readings }: Page): number {
 export function pageWithin(page: Page, window: Span): Page {
   if (firstTimeOf(page) >= window.from && lastTimeOf(page) <= window.to) return page;
   return { points: within(page.points, window), readings: within(page.readings, window) };
+}
+
+/** The same pages, with a report after each of how far through the span they have come. */
+export async function* reporting(
+  pages: AsyncIterable<Page>,
+  span: Span,
+  progress: (fraction: number) => void,
+): AsyncGenerator<Page> {
+  for await (const page of pages) {
+    yield page;
+    progress(fractionOf(span, lastTimeOf(page)));
+  }
 }
 
 export interface SampleSink {

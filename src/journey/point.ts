@@ -24,6 +24,21 @@ export interface TrackPoint extends Fix {
   source: Source;
 }
 
+/** A fix of which nothing more is known. */
+export function bareFix(t: number, lat: number | null, lon: number | null): Fix {
+  return {
+    t,
+    lat: lat ?? NaN,
+    lon: lon ?? NaN,
+    altM: null,
+    speedMs: null,
+    headingDeg: null,
+    accuracyM: null,
+    satellites: null,
+    fixQuality: null,
+  };
+}
+
 /** The precision that is kept, as steps per degree, metre or m/s. */
 export const POINT_STEPS = { degree: 1e7, altM: 10, speedMs: 100, headingDeg: 10, accuracyM: 100 };
 

@@ -8,3 +8,8 @@ export interface Track {
   /** Each call reads from the beginning. */
   pages: () => AsyncIterable<Page>;
 }
+
+export interface StoredTrack extends Track {
+  /** With the samples that a trim hides. */
+  untrimmedPages: Track['pages'];
+}

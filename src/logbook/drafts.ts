@@ -1,7 +1,9 @@
 import type { Journey, JourneyHeader, Marker } from '../journey/journey';
 import type { Page } from '../journey/page';
 import type { Progress } from '../time/progress';
+import { createQueue } from '../time/queue';
 import { createChunkWriter } from './chunks/chunk-writer';
+import { knownMarks } from './identity';
 import { newTrack } from './journey-rows';
 import { putMarker } from './markers';
 import type { Statement } from './sql/database';
@@ -26,15 +28,12 @@ export interface Drafts {
   using: <T>(work: (newDraft: () => Promise<Draft>) => Promise<T>) => Promise<T>;
   /**
    * Turns drafts into journeys, all in one step, and gives those. One whose id or points the
-   * logbook already has is left out; with `byIdAlone`, only one whose id it has.
+   * logbook has, or had before an edit, is left out; with `byIdAlone`, only one whose id it has.
    */
   publish: (drafts: FinishedDraft[], options?: { byIdAlone: boolean }) => Promise<Journey[]>;
 }
 
-const LISTED = '(SELECT value FROM json_each(?))';
 const UNPUBLISHED = 'key NOT IN (SELECT key FROM journey)';
-/** No journey has this id. Taking turns on it keeps two imports of one file from both adding it. */
-const PUBLISHING = 'publishing';
 
 export const sweepDrafts: Statement = [`DELETE FROM track WHERE ${UNPUBLISHED}`];
 
@@ -43,16 +42,9 @@ export function putDraft(draft: FinishedDraft): Statement[] {
 }
 
 export function createDrafts(store: Store): Drafts {
-  const { database, inTurn, changed, report } = store;
-
-  /** The ids and fingerprints of the journeys that have one of these. */
-  async function storedMarks(marks: string[]): Promise<Set<string | null>> {
-    const rows = await database.read<{ id: string; fingerprint: string | null }>(
-      `SELECT id, fingerprint FROM journey WHERE id IN ${LISTED} OR fingerprint IN ${LISTED}`,
-      ...[JSON.stringify(marks), JSON.stringify(marks)],
-    );
-    return new Set(rows.flatMap(({ id, fingerprint }) => [id, fingerprint]));
-  }
+  const { database, changed, report } = store;
+  // Or two imports of one file would both add it.
+  const enqueue = createQueue();
 
   return {
     async using(work) {
@@ -70,15 +62,15 @@ export function createDrafts(store: Store): Drafts {
           };
         });
       } finally {
-        const sql = `DELETE FROM track WHERE key IN ${LISTED} AND ${UNPUBLISHED}`;
+        const sql = `DELETE FROM track WHERE key IN (SELECT value FROM json_each(?)) AND ${UNPUBLISHED}`;
         await database.write([[sql, JSON.stringify(keys)]]).catch(report);
       }
     },
     publish: (drafts, options) =>
-      inTurn([PUBLISHING], async () => {
+      enqueue(async () => {
         const marksOf = ({ header: { id }, fingerprint }: FinishedDraft): string[] =>
           options?.byIdAlone || fingerprint === null ? [id] : [id, fingerprint];
-        const seen = await storedMarks(drafts.flatMap(marksOf));
+        const seen = await knownMarks(database, drafts.flatMap(marksOf));
         const fresh: FinishedDraft[] = [];
         for (const draft of drafts) {
           if (marksOf(draft).some((mark) => seen.has(mark))) continue;

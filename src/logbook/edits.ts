@@ -1,6 +1,6 @@
 import { planMerge, planSplit, planTrim, type PlannedJourney } from '../journey/edit-plans';
 import { spanOf, type Journey, type JourneyHeader } from '../journey/journey';
-import type { Page } from '../journey/page';
+import { reporting, type Page } from '../journey/page';
 import { withPlaces } from '../journey/place-namer';
 import { ALL_TIME, overlapOf, type Span } from '../journey/span';
 import { journeyOf, summarise } from '../journey/summary';
@@ -8,12 +8,13 @@ import { inSteps, stepOf, type Progress } from '../time/progress';
 import { readPages } from './chunks/chunk-reader';
 import { putDraft, type Drafts, type FinishedDraft } from './drafts';
 import { reassignExports } from './export-files';
+import { keepMarks } from './identity';
 import type { JourneyView } from './journey-reader';
 import { deleteTrack, requireEnded, windowOf } from './journey-rows';
 import { readMarkers } from './markers';
 import { Refusal } from './refusal';
 import type { Store } from './store';
-import { endOf, putSummarised, reporting, summarisedJourney, summariseTrack } from './summaries';
+import { endOf, putSummarised, summarisedJourney, summariseTrack } from './summaries';
 
 export type Edit =
   /** A window of ALL_TIME takes the trim back. */
@@ -73,7 +74,7 @@ export function createEdits(store: Store, drafts: Drafts): Edits {
   /** A trim moves no sample, so it needs no copy. */
   async function reframe({ header }: PlannedJourney, progress: Progress): Promise<Journey> {
     const summarised = await summariseTrack(store, await keyOf(header.id), header, progress);
-    await database.write(putSummarised(summarised));
+    await database.write([...keepMarks(header.id, header.id), ...putSummarised(summarised)]);
     return summarisedJourney(summarised);
   }
 
@@ -96,7 +97,7 @@ export function createEdits(store: Store, drafts: Drafts): Edits {
       );
       const replacedKeys = await Promise.all(idsOf(edit).map(keyOf));
       await database.write([
-        ...idsOf(edit).map((id) => reassignExports(id, edit.id)),
+        ...idsOf(edit).flatMap((id) => [reassignExports(id, edit.id), ...keepMarks(id, edit.id)]),
         ...replacedKeys.map(deleteTrack),
         ...finished.flatMap(putDraft),
       ]);

@@ -1,6 +1,7 @@
 import type { JourneyHeader, Mode } from '../journey/journey';
 import { withPlaces } from '../journey/place-namer';
 import { reassignExports } from './export-files';
+import { forgetMarks } from './identity';
 import { deleteTrack, putHeader, requireEnded, type Entry } from './journey-rows';
 import type { Store } from './store';
 
@@ -38,7 +39,7 @@ export function createJourneyChanges(store: Store): JourneyChanges {
     remove: (id) =>
       inTurn([id], async () => {
         const { key } = await requireEnded(database, id);
-        await database.write([reassignExports(id, null), deleteTrack(key)]);
+        await database.write([reassignExports(id, null), forgetMarks(id), deleteTrack(key)]);
         changed();
         await database.purgeLog().catch(store.report);
       }),

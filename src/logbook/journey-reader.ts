@@ -2,7 +2,7 @@ import type { Journey } from '../journey/journey';
 import type { Overview } from '../journey/overview';
 import type { Page } from '../journey/page';
 import { ALL_TIME, overlapOf, type Span } from '../journey/span';
-import type { Track } from '../journey/track';
+import type { StoredTrack } from '../journey/track';
 import { readPages } from './chunks/chunk-reader';
 import { decodeOverview } from './chunks/overview-codec';
 import { expireSummary, findEntry, requireEntry, windowOf, type Entry } from './journey-rows';
@@ -15,7 +15,7 @@ export interface JourneyView {
   overview: Overview;
 }
 
-type WithTrack = <T>(id: string, use: (track: Track) => Promise<T>) => Promise<T>;
+type WithTrack = <T>(id: string, use: (track: StoredTrack) => Promise<T>) => Promise<T>;
 
 /** Figures that are missing or out of date are worked out first, so what it gives is always right. */
 export interface JourneyReader {
@@ -74,8 +74,8 @@ export function createJourneyReader(store: Store): JourneyReader {
         const journey = await upToDate(entry);
         const window = windowFor(journey);
         const markers = await readMarkers(database, entry.key, window);
-        const pages: Track['pages'] = () => oneAtATime(watchedPages(entry.key, journey, window));
-        return use({ journey, markers, pages });
+        const pagesIn = (span: Span) => () => oneAtATime(watchedPages(entry.key, journey, span));
+        return use({ journey, markers, pages: pagesIn(window), untrimmedPages: pagesIn(ALL_TIME) });
       });
 
   return {

@@ -10,7 +10,7 @@ import { createRecordings, type Recordings } from './open-journey';
 import { createPeriodTotals, type PeriodTotals } from './period-totals';
 import { recover, tidyUp } from './recovery';
 import { loadDevices, type SavedDevices } from './saved-devices';
-import { createDatabase, isDamage } from './sql/database';
+import { createDatabase, isDamage, type Database } from './sql/database';
 import type { DatabaseFile, SqlConnection } from './sql/database-file';
 import { prepare } from './sql/prepare';
 import type { Store } from './store';
@@ -18,7 +18,7 @@ import { loadSettings, type StoredSettings } from './stored-settings';
 import { createTurns } from './turns';
 
 /** Everything that is stored. */
-export interface Logbook {
+export interface Logbook extends Pick<Database, 'giveWay'> {
   journeys: JourneyReader & JourneyList & JourneyChanges;
   recordings: Recordings;
   drafts: Drafts;
@@ -63,6 +63,7 @@ async function assemble(connection: SqlConnection, surroundings: Surroundings): 
     changes,
     interruptedId,
     wasSetAside: false,
+    giveWay: database.giveWay,
     close: () => tidied.then(database.close),
   };
 }

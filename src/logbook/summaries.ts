@@ -1,9 +1,9 @@
 import { spanOf, type Journey, type JourneyHeader } from '../journey/journey';
 import { outlineOf } from '../journey/outline';
-import { lastTimeOf, type Page } from '../journey/page';
+import { lastTimeOf, reporting } from '../journey/page';
 import { withPlaces } from '../journey/place-namer';
 import { LONGEST_STEP_MS } from '../journey/segments';
-import { END_OF_TIME, fractionOf, type Span } from '../journey/span';
+import { END_OF_TIME } from '../journey/span';
 import { journeyOf, summarise, type Summary } from '../journey/summary';
 import { unwatched, type Progress } from '../time/progress';
 import { readChunkAt, readPages } from './chunks/chunk-reader';
@@ -42,18 +42,6 @@ export async function endOf(
     end = points[points.length - 1]?.t ?? end;
   }
   return end;
-}
-
-/** The same pages, with a report after each of how far through the span they have come. */
-export async function* reporting(
-  pages: AsyncIterable<Page>,
-  span: Span,
-  progress: Progress,
-): AsyncGenerator<Page> {
-  for await (const page of pages) {
-    yield page;
-    progress(fractionOf(span, lastTimeOf(page)));
-  }
 }
 
 /** One pass over a track's stored samples, as the given header shows them. */

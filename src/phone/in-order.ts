@@ -1,19 +1,18 @@
 import type { Report } from '../diagnostics/diagnostics';
+import { createQueue } from '../time/queue';
 
 /** Runs work after all that came before, and tells whether it succeeded. It never rejects. */
 type InOrder = (work: () => Promise<unknown>) => Promise<boolean>;
 
 /** Native calls that overlap have no order, so an "off" could overtake its "on". */
 export function createInOrder(report: Report): InOrder {
-  let last = Promise.resolve(true);
-  return (work) => {
-    last = last.then(work).then(
+  const enqueue = createQueue();
+  return (work) =>
+    enqueue(work).then(
       () => true,
       (error: unknown) => {
         report(error);
         return false;
       },
     );
-    return last;
-  };
 }

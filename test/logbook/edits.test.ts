@@ -95,6 +95,22 @@ test('the time between merged journeys is a pause', async () => {
   });
 });
 
+test('an edited journey is still known by its former id and points, until it is deleted', async () => {
+  const { logbook, id, apply } = await setUp();
+  const later = await addJourney(logbook, {
+    points: leg({ seconds: 9, speedMs: 9, startS: 4000 }),
+  });
+  await apply({ kind: 'trim', id, window: { from: at(60), to: at(600) } });
+  await apply({ kind: 'merge', id, laterId: later.id });
+  const bringBack = async () => [
+    await addJourney(logbook, { points }, { byIdAlone: false }),
+    await addJourney(logbook, { id: later.id }),
+  ];
+  expect(await bringBack()).toEqual([undefined, undefined]);
+  await logbook.journeys.remove(id);
+  expect(await bringBack()).toMatchObject([{ pointCount: 601 }, { id: later.id }]);
+});
+
 test('a preview shows the result and changes nothing', async () => {
   const { logbook, journey, id, apply } = await setUp();
   const edit: Edit = { kind: 'split', id, t: at(400) };

@@ -13,7 +13,7 @@ export function testLogbook(file = nodeDatabase(), places = fixedPlaces) {
 type Contents = Partial<Page & JourneyHeader & { markers: Marker[] }>;
 
 /** Puts a saved journey into the logbook without recording it. */
-export function addJourney(logbook: Logbook, contents: Contents) {
+export function addJourney(logbook: Logbook, contents: Contents, options = { byIdAlone: true }) {
   const { points = [], readings = [], markers = [], ...fields } = contents;
   const firstT = firstTimeOf({ points, readings });
   const startedAt = Number.isFinite(firstT) ? firstT : T0;
@@ -28,7 +28,7 @@ export function addJourney(logbook: Logbook, contents: Contents) {
     const draft = await newDraft();
     await draft.write({ points, readings });
     const finished = await draft.finish({ ...header, ...fields }, markers);
-    const [journey] = await logbook.drafts.publish([finished], { byIdAlone: true });
+    const [journey] = await logbook.drafts.publish([finished], options);
     return journey!;
   });
 }

@@ -6,7 +6,6 @@ import type { Progress } from '../../time/progress';
 import type { PickedFile } from '../files';
 import { blocksOf, textOf } from '../import/text/blocks';
 import { intact, SAMPLES_PER_WRITE } from '../import/tracks/draft-track';
-import { giveWay } from '../give-way';
 import { createLineSplitter } from '../import/text/lines';
 import type { FileOutcome } from '../import/outcome';
 import { FileProblem } from '../import/problem';
@@ -31,7 +30,7 @@ function linesOf(logbook: Logbook, text: AsyncIterator<string>): Lines {
   return {
     async next() {
       while (ready.length === 0) {
-        await giveWay(logbook);
+        await logbook.giveWay();
         const block = await text.next();
         if (block.done && !splitter.rest()) return null;
         ready = splitter

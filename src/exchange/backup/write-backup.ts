@@ -1,8 +1,7 @@
 import { str as crc32 } from 'crc-32';
 import { parse } from 'valibot';
 import { spanOf } from '../../journey/journey';
-import { lastTimeOf } from '../../journey/page';
-import { fractionOf } from '../../journey/span';
+import { reporting } from '../../journey/page';
 import type { Track } from '../../journey/track';
 import { encodeChunks } from '../../logbook/chunks/chunk-codec';
 import type { Logbook } from '../../logbook/logbook';
@@ -34,11 +33,10 @@ async function* journeyLines(track: Track, progress: Progress): AsyncGenerator<s
   const firstLine = recordLine({ is: 'journey', header, markers: track.markers });
   yield ended(firstLine);
   let chunks = 0;
-  for await (const page of track.pages()) {
+  for await (const page of reporting(track.pages(), header.untrimmed ?? spanOf(header), progress)) {
     const lines = encodeChunks(page, Infinity).map(chunkLine);
     yield* lines.map(ended);
     chunks += lines.length;
-    progress(fractionOf(header.untrimmed ?? spanOf(header), lastTimeOf(page)));
   }
   yield ended(recordLine({ is: 'journey-end', chunks, checksum: crc32(firstLine) }));
 }

@@ -1,6 +1,6 @@
 import { EXPORT_FORMATS, type ExportFile } from '../../journey/export-file';
 import type { ExportFiles } from '../../logbook/export-files';
-import { createTurns } from '../../logbook/turns';
+import { createQueue } from '../../time/queue';
 import type { Clock } from '../../time/clock';
 import { ExportFailure, failingAs, writing } from '../export-failure';
 import { createUniqueNames } from '../file-name';
@@ -29,7 +29,7 @@ interface Surroundings {
 }
 
 export function createShelf({ rows, files, clock, newId }: Surroundings): Shelf {
-  const inTurn = createTurns();
+  const enqueue = createQueue();
 
   async function addRow(path: string, description: Description): Promise<ExportFile> {
     const sizeBytes = (await files.sizeBytes(path)) ?? 0;
@@ -46,7 +46,7 @@ export function createShelf({ rows, files, clock, newId }: Surroundings): Shelf 
 
   return {
     put: (stage, stagedPath, stem, description) =>
-      inTurn([FOLDER], async () => {
+      enqueue(async () => {
         const uniqueName = createUniqueNames(await files.list(FOLDER));
         const path = await stage.keep(stagedPath, FOLDER, uniqueName(stem, description.format));
         try {
@@ -61,12 +61,12 @@ export function createShelf({ rows, files, clock, newId }: Surroundings): Shelf 
       await failingAs('not-shared', files.share(file.path, FORMATS[file.format].mimeType));
     },
     remove: ({ id, path }) =>
-      inTurn([FOLDER], async () => {
+      enqueue(async () => {
         await failingAs('not-deleted', files.remove(path));
         await rows.remove(id);
       }),
     reconcile: () =>
-      inTurn([FOLDER], async () => {
+      enqueue(async () => {
         const unlisted = new Set(
           (await files.list(FOLDER)).map((name) => `${FOLDER}/${name.normalize('NFC')}`),
         );

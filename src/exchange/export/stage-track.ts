@@ -1,8 +1,8 @@
 import type { ExportFormat } from '../../journey/export-file';
 import { spanOf, type Journey } from '../../journey/journey';
-import { lastTimeOf, type Page } from '../../journey/page';
-import { clipSpans, fractionOf } from '../../journey/span';
-import type { Track } from '../../journey/track';
+import { reporting } from '../../journey/page';
+import { clipSpans } from '../../journey/span';
+import type { StoredTrack, Track } from '../../journey/track';
 import { stepOf, type Progress } from '../../time/progress';
 import type { Stage } from '../staging';
 import { FORMATS } from './formats/formats';
@@ -21,19 +21,16 @@ interface Job {
   progress: Progress;
 }
 
-function watched(track: Track, passes: number, progress: Progress): Track {
-  const span = spanOf(track.journey);
-  let passesDone = 0;
-  async function* pages(): AsyncGenerator<Page> {
-    const passProgress = stepOf(progress, Math.min(passesDone, passes - 1), passes);
-    passProgress(0);
-    for await (const page of track.pages()) {
-      yield page;
-      passProgress(fractionOf(span, lastTimeOf(page)));
-    }
-    passesDone++;
-  }
-  return { ...track, pages };
+function watched(track: StoredTrack, passes: number, progress: Progress): StoredTrack {
+  let passesBegun = 0;
+  const watch =
+    (pages: Track['pages']): Track['pages'] =>
+    () => {
+      const passProgress = stepOf(progress, Math.min(passesBegun++, passes - 1), passes);
+      passProgress(0);
+      return reporting(pages(), spanOf(track.journey), passProgress);
+    };
+  return { ...track, pages: watch(track.pages), untrimmedPages: watch(track.untrimmedPages) };
 }
 
 /** A file holds only what a trim shows, so in it there is no trim to take back. */
@@ -46,14 +43,14 @@ function withTrimFinal(track: Track): Track {
 
 /** Writes one journey's file on a stage. Gives its path, and the journey as the file shows it. */
 export async function stageTrack(
-  whole: Track,
+  whole: StoredTrack,
   { stage, options, secret, nameFor, progress }: Job,
 ): Promise<{ path: string; journey: Journey; privacy: Privacy }> {
   const { format, endsHidden = false, healthLeftOut = false } = options;
   const { write, passes, zippedAs } = FORMATS[format];
   const privacy = { endsHidden, healthLeftOut };
-  const source = watched(withTrimFinal(whole), privacyPasses(privacy) + passes, progress);
-  const track = await privateTrack(source, privacy, secret);
+  const source = watched(whole, privacyPasses(whole, privacy) + passes, progress);
+  const track = withTrimFinal(await privateTrack(source, privacy, secret));
   const name = nameFor(track.journey);
   const textPath = await stage.write(zippedAs ?? name, write(track));
   const path = zippedAs ? await stage.zip(name, [textPath]) : textPath;

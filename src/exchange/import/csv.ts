@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
+import { bareFix } from '../../journey/point';
 import { READING_KINDS } from '../../journey/reading';
 import { POINT_COLUMNS, VALUE_COLUMNS } from '../csv-columns';
-import { bareFix, UNKNOWN_DEVICE, type Finding, type FormatParser } from './finding';
+import { UNKNOWN_DEVICE, type Finding, type FormatParser } from './finding';
 import { createLineSplitter } from './text/lines';
 import { FileProblem } from './problem';
 import { numberOf, timeOf, utcOffsetMinOf } from './text/values';
@@ -54,7 +55,8 @@ function createRowReader({ delimiter, names }: Header): RowReader {
     ({ at }) => at[0] !== -1,
   );
   let firstTime = '';
-  let hasOddTime = false;
+  /** Rows whose time was read, less those whose time was not. */
+  let timeBalance = 0;
 
   function readRow(cells: string[], found: Finding[]): void {
     const timeText = cells[time] ?? '';
@@ -62,7 +64,7 @@ function createRowReader({ delimiter, names }: Header): RowReader {
     // One more may be a stray delimiter. Beyond that, unquoted decimal commas have shifted the row.
     if (t && cells.length > names.length + 1) throw new FileProblem('csv-columns');
     if (t) firstTime ||= timeText;
-    else hasOddTime ||= timeText.trim() !== '';
+    if (timeText.trim()) timeBalance += t ? 1 : -1;
     const position = (cells[lat!] ?? '') + (cells[lon!] ?? '');
     const grouping = groupingBeside(position);
     const numberAt = (place = -1): number | null => (t ? valueOf(cells[place], grouping) : null);
@@ -96,7 +98,7 @@ function createRowReader({ delimiter, names }: Header): RowReader {
     const isCut = /^"?\d/.test(unendedLine) && unendedLine.split(delimiter).length < names.length;
     if (isCut) throw new FileProblem('cut');
     const found = read([unendedLine]);
-    if (hasOddTime && !firstTime) throw new FileProblem('csv-times');
+    if (timeBalance < 0) throw new FileProblem('csv-times');
     const label = { name: null, mode: null, utcOffsetMin: utcOffsetMinOf(firstTime) };
     return [...found, { is: 'track-end', label }];
   }

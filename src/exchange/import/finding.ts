@@ -29,17 +29,3 @@ export interface FormatParser {
 
 /** The device of a reading from a file that names none. */
 export const UNKNOWN_DEVICE = 'imported';
-
-export function bareFix(t: number, lat: number | null, lon: number | null): Fix {
-  return {
-    t,
-    lat: lat ?? NaN,
-    lon: lon ?? NaN,
-    altM: null,
-    speedMs: null,
-    headingDeg: null,
-    accuracyM: null,
-    satellites: null,
-    fixQuality: null,
-  };
-}

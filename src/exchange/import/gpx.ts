@@ -1,5 +1,5 @@
-import type { Fix } from '../../journey/point';
-import { bareFix, type Finding, type FormatParser } from './finding';
+import { bareFix, type Fix } from '../../journey/point';
+import { type Finding, type FormatParser } from './finding';
 import { modeOfActivity } from './tracks/mode';
 import { numberOf, timeOf, utcOffsetMinOf } from './text/values';
 import { createXmlParser, type Attributes } from './text/xml';

@@ -1,7 +1,6 @@
 import { stepOf, unwatched, type Progress } from '../../time/progress';
 import { readBackup } from '../backup/read-backup';
 import type { PickedFile } from '../files';
-import { giveWay } from '../give-way';
 import { createCsvParser } from './csv';
 import type { Finding } from './finding';
 import { formatOf } from './format';
@@ -48,7 +47,7 @@ export function createImporter({ report, ...destination }: Surroundings): Import
     const parser = PARSERS[format]();
     for await (const text of textOf(format === 'kmz' ? kmlOf(blocks) : blocks)) {
       yield parser.write(text);
-      await giveWay(logbook);
+      await logbook.giveWay();
     }
     yield parser.end();
   }

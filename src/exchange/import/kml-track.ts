@@ -1,5 +1,6 @@
+import { bareFix } from '../../journey/point';
 import { DISTANCE_UNIT_M } from '../../journey/units';
-import { bareFix, type Finding } from './finding';
+import { type Finding } from './finding';
 import { LIMITS } from './limits';
 import { FileProblem } from './problem';
 import { numberOf, timeOf } from './text/values';

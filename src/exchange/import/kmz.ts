@@ -3,6 +3,7 @@ import { BLOCK_BYTES } from './text/blocks';
 import { LIMITS } from './limits';
 import { FileProblem } from './problem';
 
+const MAIN_KML = 'doc.kml';
 /** Unzips to about one block. */
 const ZIPPED_BYTES_PER_STEP = 8 * 1024;
 
@@ -19,14 +20,21 @@ function isKml({ name }: UnzipFile): boolean {
   return /\.kml$/i.test(name) && !name.startsWith('__MACOSX/');
 }
 
+/** A KMZ has one main file. Several side by side are a zip of tracks, and none may be passed over. */
+function arePeers(first: string, other: string): boolean {
+  const folderOf = (path: string): string => path.slice(0, path.lastIndexOf('/') + 1);
+  return first !== MAIN_KML && folderOf(first) === folderOf(other);
+}
+
 /** The first KML entry of an archive. Nothing is unpacked to disk, so no path in it matters. */
 export async function* kmlOf(archive: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
-  const kml = { found: false, whole: false, bytes: 0, pieces: [] as Uint8Array[] };
+  const kml = { name: '', whole: false, bytes: 0, pieces: [] as Uint8Array[] };
   let zippedBytes = 0;
 
   const unzip = new Unzip((entry) => {
-    const wanted = !kml.found && isKml(entry);
-    kml.found ||= wanted;
+    const wanted = !kml.name && isKml(entry);
+    if (wanted) kml.name = entry.name;
+    else if (isKml(entry) && arePeers(kml.name, entry.name)) throw new FileProblem('archive');
     unzip.register(wanted ? UnzipInflate : Unread);
     entry.ondata = (error, piece, isLast) => {
       if (error) throw new FileProblem('malformed');
@@ -48,8 +56,8 @@ export async function* kmlOf(archive: AsyncIterable<Uint8Array>): AsyncGenerator
         throw new FileProblem('unzips-too-large');
       }
       for (const piece of kml.pieces.splice(0)) yield* slicesOf(piece, BLOCK_BYTES);
-      if (kml.whole) return;
+      if (kml.whole && kml.name === MAIN_KML) return;
     }
   }
-  throw new FileProblem(kml.found ? 'cut' : 'archive');
+  if (!kml.whole) throw new FileProblem(kml.name ? 'cut' : 'archive');
 }

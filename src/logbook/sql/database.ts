@@ -1,3 +1,4 @@
+import { createQueue } from '../../time/queue';
 import type { SqlConnection, SqlValue } from './database-file';
 
 export type Statement = [sql: string, ...params: SqlValue[]];
@@ -10,7 +11,10 @@ export interface Database {
   read: <Row>(...statement: Statement) => Promise<Row[]>;
   /** All the statements or none. */
   write: (statements: Statement[]) => Promise<void>;
-  /** Lets fixes, taps and the recording's writes through, also where timers are frozen. */
+  /**
+   * Lets fixes, taps and the recording's writes through. File access does not, as it is synchronous
+   * on the phone, and a timer would be frozen in the background.
+   */
   giveWay: () => Promise<void>;
   /** Empties the write-ahead log, which still holds copies of what was deleted. */
   purgeLog: () => Promise<void>;
@@ -33,13 +37,7 @@ export async function inTransaction(
 }
 
 export function createDatabase(connection: SqlConnection): Database {
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function enqueue<T>(work: () => Promise<T>): Promise<T> {
-    const result = queue.then(work);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createQueue();
 
   async function runAll(statements: Statement[]): Promise<void> {
     for (const [sql, ...params] of statements) await connection.run(sql, params);

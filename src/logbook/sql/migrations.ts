@@ -53,6 +53,7 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (track, t, lat, lon)
   ) WITHOUT ROWID;
 
+  CREATE TABLE former_mark (mark TEXT PRIMARY KEY, journey_id TEXT NOT NULL) WITHOUT ROWID;
   CREATE TABLE export_file (id TEXT PRIMARY KEY, journey_id TEXT, file TEXT NOT NULL) WITHOUT ROWID;
   CREATE TABLE setting (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
   CREATE TABLE device (id TEXT PRIMARY KEY, device TEXT NOT NULL) WITHOUT ROWID;

@@ -2,7 +2,7 @@ import { spanOf, type Journey, type Marker } from '../../journey/journey';
 import type { Trace } from '../../journey/trace';
 import type { Logbook } from '../../logbook/logbook';
 import { Refusal } from '../../logbook/refusal';
-import { reporting } from '../../logbook/summaries';
+import { reporting } from '../../journey/page';
 import type { Progress } from '../../time/progress';
 
 export interface OpenedJourney {

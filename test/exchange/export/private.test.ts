@@ -133,6 +133,44 @@ describe('hiding the ends', () => {
     },
   );
 
+  test('hides where a journey ended before it was continued or merged', async () => {
+    const toHome = leg({ seconds: 300, speedMs: 10, from: north(3000), bearingDeg: 180 });
+    const onward = leg({ seconds: 300, speedMs: 10, startS: 900, bearingDeg: 90 });
+    const { file } = await hidden({
+      points: [...toHome, ...onward],
+      pauses: [{ from: at(300), to: at(900) }],
+    });
+    expect(nearestM(file.points, HOME)).toBeGreaterThan(200);
+  });
+
+  test('hides home when the start there was trimmed away', async () => {
+    const { file } = await hidden({
+      points: pastHome(),
+      startedAt: at(80),
+      endedAt: at(900),
+      untrimmed: { from: at(0), to: at(900) },
+    });
+    expect(nearestM(file.points, HOME)).toBeGreaterThan(200);
+  });
+
+  test.each([10, 60])(
+    'takes no more than its zones from a drive logged every %i s',
+    async (everyS) => {
+      const points = leg({ seconds: 900, speedMs: 25 }).filter(
+        (_, second) => second % everyS === 0,
+      );
+      const { file } = await hidden({ points });
+      expect(file.journey.distanceM).toBeGreaterThan(22_500 - 2 * (600 + 25 * everyS));
+    },
+  );
+
+  test('keeps the distance across very poor fixes on the way', async () => {
+    const each = (second) => ({ accuracyM: second > 200 && second < 400 ? 3000 : 5 });
+    const { file } = await hidden({ points: leg({ seconds: 600, speedMs: 10, each }) });
+    expect(file.journey.distanceM).toBeGreaterThan(6000 - 2 * 610);
+    expect(file.points.filter(({ accuracyM }) => accuracyM > 5)).toEqual([]);
+  });
+
   const farAway = destination(HOME, 90, 9000);
   const poorAtFirst = (second) => ({ accuracyM: second < 100 ? 80 : 5 });
   const doubtfulStarts = [

@@ -52,6 +52,11 @@ test('a KMZ gives its first KML, under any path, and nothing is unpacked', async
   expect(await phone.files.list('.')).toEqual([]);
 });
 
+test('a zip of several KML files is refused, rather than imported in part', async () => {
+  const archive = zipSync({ 'monday.kml': strToU8(document), 'tuesday.kml': strToU8(document) });
+  expect(await (await newPhone()).take(archive)).toMatchObject({ problem: 'archive', added: [] });
+});
+
 test('a KMZ that was written as a stream imports, but not when it is cut', async () => {
   const pieces: Uint8Array[] = [];
   const write = (bytes: Uint8Array) => Promise.resolve(void pieces.push(bytes));

@@ -73,6 +73,10 @@ test('the JSON of a trimmed journey comes back with no trim to undo', async () =
 test.each([
   ['newer-version', (text: string) => text.replace('"version":1', '"version":2')],
   ['cut', (text: string) => text.slice(0, -3)],
+  [
+    'malformed',
+    (text: string) => text.replace(/"markers":.*/s, '"markers":[{"t":9e15,"lat":1,"lon":1}]}'),
+  ],
   ['malformed', (text: string) => text.replace('"car"', '"horse"')],
   ['malformed', (text: string) => text.replace('"lat":', '"lat"')],
   ['too-deep', (text: string) => text.replace('"points":', `"points":${'['.repeat(100)}`)],
@@ -150,6 +154,7 @@ test.each<[string, (text: string) => string]>([
 });
 
 test.each([
+  ['csv-times', (text: string) => text.replaceAll(/2027-01-08T(?!09:00:00)/g, '01/08/2027 ')],
   ['csv-times', (text: string) => text.replaceAll('2027-01-08T', '01/08/2027 ')],
   ['csv-numbers', (text: string) => text.replace(',1234,', ',4049 ft,')],
   ['csv-columns', (text: string) => text.replaceAll('.', ',')],

@@ -5,10 +5,10 @@ import type { SensorReading } from '../../../journey/reading';
 import { clipSpans, within, type Span } from '../../../journey/span';
 import { createStatistics } from '../../../journey/statistics';
 import { journeyOf } from '../../../journey/summary';
-import type { Track } from '../../../journey/track';
+import type { StoredTrack, Track } from '../../../journey/track';
 import { ExportFailure } from '../../export-failure';
 import { possibleEnds } from './ends';
-import { shownSpans } from './shown-spans';
+import { mayBeInZones, shownSpans } from './shown-spans';
 import { inZones, secretHash, zoneCentre } from './zone';
 
 export type Privacy = Pick<ExportFile, 'endsHidden' | 'healthLeftOut'>;
@@ -47,7 +47,7 @@ function pausesOf(shown: Span[], pauses: Span[]): Span[] {
   });
 }
 
-async function withoutEnds(track: Track, secret: string): Promise<Track> {
+async function withoutEnds(track: StoredTrack, secret: string): Promise<Track> {
   const { journey, markers } = track;
   const zones = (await possibleEnds(track)).map((end) => zoneCentre(end, secret));
   const shown = await shownSpans(track, zones);
@@ -72,7 +72,9 @@ async function withoutEnds(track: Track, secret: string): Promise<Track> {
         ({ from, to }) => from <= lastTimeOf(page) && to >= firstTimeOf(page),
       );
       return {
-        points: spans.flatMap((span) => within(page.points, span)),
+        points: spans
+          .flatMap((span) => within(page.points, span))
+          .filter((point) => !mayBeInZones(zones, point)),
         readings: spans.flatMap((span) => within(page.readings, span)).map(anonymous),
       };
     }),
@@ -86,19 +88,19 @@ async function refolded(track: Track): Promise<Track> {
 }
 
 /** How many times `privateTrack` reads a track before it answers. */
-export function privacyPasses({ endsHidden, healthLeftOut }: Privacy): number {
-  if (endsHidden) return 3;
+export function privacyPasses({ journey }: Track, { endsHidden, healthLeftOut }: Privacy): number {
+  if (endsHidden) return journey.untrimmed ? 4 : 3;
   return healthLeftOut ? 1 : 0;
 }
 
 /** What remains of a track, as a journey of its own: name, times and totals are made anew. */
 export async function privateTrack(
-  track: Track,
+  track: StoredTrack,
   { endsHidden, healthLeftOut }: Privacy,
   secret: () => Promise<string>,
 ): Promise<Track> {
-  let remains = track;
+  let remains: Track = track;
+  if (endsHidden) remains = await withoutEnds(track, await secret());
   if (healthLeftOut) remains = withoutHealth(remains);
-  if (endsHidden) remains = await withoutEnds(remains, await secret());
   return remains === track ? track : refolded(remains);
 }

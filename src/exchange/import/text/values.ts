@@ -39,7 +39,9 @@ export function utcOffsetMinOf(text: string): number | null {
   return (match && offsetMinOf(match)) || null;
 }
 
+const GPS_EPOCH = Date.UTC(1980, 0, 6);
+
 /** Devices with no clock stamp their points with 1970, or with the year 1 or 9999. */
 export function isRealTime(t: number): boolean {
-  return t > 0 && t < 1e13;
+  return t > GPS_EPOCH && t < 1e13;
 }

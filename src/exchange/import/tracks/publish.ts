@@ -2,7 +2,6 @@ import { newHeader, type JourneyHeader, type Marker } from '../../../journey/jou
 import type { Logbook } from '../../../logbook/logbook';
 import type { Clock } from '../../../time/clock';
 import { stepOf, type Progress } from '../../../time/progress';
-import { giveWay } from '../../give-way';
 import type { FileOutcome } from '../outcome';
 import type { Contents } from './contents';
 import { intact, type WrittenTrack } from './draft-track';
@@ -41,7 +40,7 @@ function placeWaypoints(
     line: async () =>
       (await track.finish(headerOf(destination, track), [], stillAtStart)).overview.line,
   }));
-  return markersFor(hosts, waypoints, () => giveWay(destination.logbook).then(stillAtStart));
+  return markersFor(hosts, waypoints, () => destination.logbook.giveWay().then(stillAtStart));
 }
 
 /** Makes a journey of each track, one at a time, so that memory does not grow with their number. */

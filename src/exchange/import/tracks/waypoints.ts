@@ -1,9 +1,8 @@
 import { RADIANS_PER_DEGREE, wrapDegrees, type Position } from '../../../journey/geodesy';
 import type { Marker } from '../../../journey/journey';
 import type { Vertex } from '../../../journey/line';
-import { toTrackPoint } from '../../../journey/point';
+import { bareFix, toTrackPoint } from '../../../journey/point';
 import type { Span } from '../../../journey/span';
-import { bareFix } from '../finding';
 
 /** Each is held against up to 1,000 vertices. */
 const WAYPOINTS_PER_STEP = 20;
