@@ -3,6 +3,7 @@ import { sampleCount, type SampleSink } from '../journey/page';
 import type { SensorReading } from '../journey/reading';
 import type { Span } from '../journey/span';
 import type { Additions } from '../logbook/open-journey';
+import { createQueue } from '../time/queue';
 
 /** Up to 45 MB: two hours of a 25 Hz receiver, or eleven of the phone's GPS, with every sensor. */
 export const MOST_WAITING_SAMPLES = 200_000;
@@ -28,7 +29,7 @@ export function createBatch(
   onOutcome: (failure: { error: unknown } | null) => void,
 ): Batch {
   const waiting: Additions = { points: [], readings: [], markers: [], pauses: null };
-  let lastFlush = Promise.resolve(true);
+  const enqueue = createQueue();
 
   /** At the bound, a coarser track of the whole way is worth more than a fine one of half of it. */
   function keepWithinBound(): void {
@@ -84,6 +85,6 @@ export function createBatch(
     setPauses(pauses) {
       waiting.pauses = pauses;
     },
-    flush: () => (lastFlush = lastFlush.then(drain)),
+    flush: () => enqueue(drain),
   };
 }

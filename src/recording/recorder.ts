@@ -1,6 +1,7 @@
 import { createActor, waitFor, type ActorRefFrom, type SnapshotFrom } from 'xstate';
 import type { Journey } from '../journey/journey';
 import type { TrackPoint } from '../journey/point';
+import { Refusal } from '../logbook/refusal';
 import { createFeed, type Feed } from '../time/feed';
 import { createLive, type Live } from '../time/live';
 import { NO_ALERTS, type Alerts } from './alerts';
@@ -49,6 +50,7 @@ export function createRecorder(equipment: Equipment): Recorder {
       if (typeof outcome !== 'string') equipment.onStarted();
       return outcome;
     } catch (error) {
+      if (error instanceof Refusal) return 'cannot-continue';
       equipment.report(error);
       return 'storage-failed';
     }
@@ -75,8 +77,11 @@ export function createRecorder(equipment: Equipment): Recorder {
   const dismissInterrupted = (): void => machine.send({ type: 'dismiss' });
   changes.subscribe(() => {
     const offeredId = machine.getSnapshot().context.interruptedId;
-    if (offeredId)
-      journeys.get(offeredId).then((found) => found ?? dismissInterrupted(), equipment.report);
+    if (!offeredId) return;
+    // It may have been deleted, or split, which leaves its id on a part that is saved.
+    journeys.get(offeredId).then((found) => {
+      if (!found || found.state === 'saved') dismissInterrupted();
+    }, equipment.report);
   });
 
   return {

@@ -39,7 +39,7 @@ export interface Departure {
 export interface Recording {
   pause: () => void;
   resume: () => void;
-  /** False when there has been no fix to mark. */
+  /** False when there is no recent fix to mark. */
   mark: () => boolean;
   /** Keeps trying for as long as the disk refuses. */
   stop: (progress: Progress) => Promise<Journey>;
@@ -150,7 +150,7 @@ export function record(equipment: Equipment, displays: Displays, departure: Depa
     pause: () => changePauses(beginPause),
     resume: () => changePauses(endPause),
     mark() {
-      if (latest === null) return false;
+      if (latest === null || figures.get().signal === 'lost') return false;
       batch.addMarker({ t: timeLine.now(), lat: latest.lat, lon: latest.lon, name: null });
       flush();
       return true;

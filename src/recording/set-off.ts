@@ -11,7 +11,8 @@ import { createTimeLine } from './time-line';
 export type Plan = { mode: Mode } | { continueId: string };
 
 /** Why a recording did not start. */
-export type Obstacle = Exclude<LocationAccess, 'granted'> | 'gps-failed' | 'storage-failed';
+export type Obstacle =
+  Exclude<LocationAccess, 'granted'> | 'gps-failed' | 'storage-failed' | 'cannot-continue';
 
 export interface Underway {
   journeyId: string;

@@ -1,18 +1,9 @@
 import type { Journey } from '../journey/journey';
 import type { Step } from '../journey/odometer';
 import type { Page } from '../journey/page';
-import type { TrackPoint } from '../journey/point';
+import { bareFix, type TrackPoint } from '../journey/point';
 import type { Span } from '../journey/span';
 import { createStatistics } from '../journey/statistics';
-
-const NO_DETAILS = {
-  altM: null,
-  speedMs: null,
-  headingDeg: null,
-  accuracyM: null,
-  satellites: null,
-  fixQuality: null,
-};
 
 interface Count {
   /** Takes points in time order. */
@@ -30,7 +21,8 @@ export interface TripMeter extends Count {
 function startCount(pauses: readonly Span[], before: Journey | null): Count {
   let step: Step | null = null;
   const { addPoint } = createStatistics(pauses, (counted) => (step = counted));
-  if (before?.end) addPoint({ ...before.end, ...NO_DETAILS, source: before.source });
+  if (before?.end)
+    addPoint({ ...bareFix(before.end.t, before.end.lat, before.end.lon), source: before.source });
   return {
     add: addPoint,
     distanceM: () => (before?.distanceM ?? 0) + (step?.distanceM ?? 0),

@@ -106,6 +106,19 @@ test('deleting the interrupted journey withdraws the offer', async () => {
   expect(recorder.machine.getSnapshot().context.interruptedId).toBeNull();
 });
 
+test('splitting the interrupted journey withdraws the offer of its first part', async () => {
+  const { app, id } = await twentySecondsIn();
+  const { recorder, logbook, wait } = await app.relaunch();
+  await logbook.edits.apply({ kind: 'split', id, t: at(10) }, () => undefined);
+  await wait(0);
+  expect(recorder.machine.getSnapshot().context.interruptedId).toBeNull();
+});
+
+test('a journey that is gone is not continued', async () => {
+  const { recorder } = await launch();
+  expect(await recorder.start({ continueId: 'gone' })).toBe('cannot-continue');
+});
+
 test('continuing after Stop makes a pause', async () => {
   const { app, id } = await twentySecondsIn();
   await app.stop();

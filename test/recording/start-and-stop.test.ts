@@ -151,6 +151,15 @@ test('a marker takes the latest position, needs one, and survives a kill', async
   expect(markers).toEqual([{ t: at(2.5), lat, lon, name: null }]);
 });
 
+test('no marker is set where the signal was lost long ago', async () => {
+  const app = await launch();
+  await app.start();
+  await app.wait(5);
+  app.gps.signal.set(false);
+  await app.wait(20);
+  expect(app.recorder.mark()).toBe(false);
+});
+
 test('deleting is refused for the journey being recorded, and waits for an export', async () => {
   const app = await launch();
   const { journeys, exportFiles } = app.logbook;

@@ -24,6 +24,10 @@ const OBSTACLES: Record<Obstacle, { title: string; detail: string; page?: Settin
     page: 'location',
   },
   'gps-failed': { title: 'The GPS did not start', detail: 'Tap Start to try again.' },
+  'cannot-continue': {
+    title: 'That journey cannot be continued',
+    detail: 'It has been deleted or trimmed.',
+  },
   'storage-failed': {
     title: 'The journey could not be stored',
     detail: 'Free some space on the phone, then tap Start.',

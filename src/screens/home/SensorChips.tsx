@@ -16,7 +16,9 @@ function SourceChip({ onPress }: { onPress: () => void }): ReactNode {
     const receiver = list.find(({ id }) => id === gpsSource);
     if (!receiver) return 'Phone GPS';
     if (receiver.link !== 'up') return 'Phone GPS · receiver not connected';
-    return receiver.reception ? receiver.name || 'Receiver' : 'Phone GPS · receiver has no fix';
+    return receiver.reception?.hasFix
+      ? receiver.name || 'Receiver'
+      : 'Phone GPS · receiver has no fix';
   });
   return (
     <Chip
