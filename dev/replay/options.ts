@@ -44,6 +44,9 @@ export function readOptions(args: string[]): Options {
   if (values.mode !== undefined && !mode)
     throw new Error(`The mode must be one of ${MODES.join(', ')}, not "${values.mode}".`);
   if (positionals.length === 0 && (!values.db || values.import)) throw new Error(USAGE);
+  // The app would take such a file for a damaged database, and set it aside.
+  if (/\.(gpx|nmea|km[lz]|csv|json)$/i.test(values.db ?? ''))
+    throw new Error('--db takes the path of a database, not of a track.');
   return {
     files: positionals.map(absolute),
     importing: values.import,

@@ -59,6 +59,7 @@ export function createReplay({ mode, name, out, db }: Options, documents: string
       launch(Date.now(), async (app) => {
         const [outcome] = await app.importer.importFiles([await pickedFile(file)]);
         if (outcome?.problem) throw new Error(describeProblem(outcome.problem));
+        if (outcome?.skippedPoints) console.error(`Points skipped: ${outcome.skippedPoints}.`);
         return label(app, outcome?.added ?? []);
       }),
     async list(database) {

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { readOptions } from '../../dev/replay/options';
 import { gpx, trk, trkpt } from '../exchange/import/documents';
 import { sentencesAt } from '../stand-ins/bluetooth/nmea-text';
@@ -105,4 +105,26 @@ test.each([
   [['ride.gpx', '--out'], 'Usage:'],
 ])('the arguments %j are refused', (args, message) => {
   expect(() => readOptions(args)).toThrow(message);
+});
+
+test('a process in another locale and time zone exports the same bytes', () => {
+  const folder = folderOfInputs();
+  replay(folder, '--db', 'a.db', '--out', 'usual', 'ride.gpx');
+  const exported = (out: string) => {
+    const { gpx, csv, json } = filesUnder(join(folder, out));
+    return [...gpx!, ...csv!, ...json!].map((path) => readFileSync(path, 'utf8'));
+  };
+  onTestFinished(() => void vi.unstubAllEnvs());
+  for (const [locale, zone] of [
+    ['de_DE', 'Europe/Berlin'],
+    ['fa_IR', 'Asia/Tehran'],
+  ] as const) {
+    vi.stubEnv('LC_ALL', `${locale}.UTF-8`).stubEnv('TZ', zone);
+    replay(folder, '--db', 'a.db', '--out', locale);
+    expect(exported(locale)).toEqual(exported('usual'));
+  }
+});
+
+test('a track given as the database is refused, not set aside', () => {
+  expect(() => readOptions(['--db', 'ride.gpx'])).toThrow('not of a track');
 });
