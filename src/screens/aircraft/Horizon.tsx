@@ -1,4 +1,4 @@
-import { LinearGradient, Points, Rect, vec } from '@shopify/react-native-skia';
+import { Canvas, LinearGradient, Points, Rect, vec } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { Size } from '../design/use-size';
 import type { Scenery } from './scenery';
@@ -6,7 +6,7 @@ import type { Scenery } from './scenery';
 const SKY_SHARE = 0.42;
 const FIELD_EDGES = [1, 2, 3, 4, 5, 6];
 
-/** The sky, and fields that narrow towards the horizon. It never moves. */
+/** The sky, and fields that narrow towards the horizon. On a canvas of its own, it is drawn once. */
 export function Horizon({ size, scenery }: { size: Size; scenery: Scenery }): ReactNode {
   const { width, height } = size;
   const skyHeight = height * SKY_SHARE;
@@ -20,7 +20,7 @@ export function Horizon({ size, scenery }: { size: Size; scenery: Scenery }): Re
     return [vec(0, across), vec(width, across), ...along];
   });
   return (
-    <>
+    <Canvas style={{ position: 'absolute', ...size }}>
       <Rect x={0} y={0} width={width} height={height}>
         <LinearGradient start={vec(0, 0)} end={vec(0, skyHeight)} colors={scenery.sky} />
       </Rect>
@@ -34,6 +34,6 @@ export function Horizon({ size, scenery }: { size: Size; scenery: Scenery }): Re
           colors={scenery.fieldEdges}
         />
       </Points>
-    </>
+    </Canvas>
   );
 }

@@ -29,17 +29,19 @@ export function Scene({ size, pose }: { size: Size; pose: Pose }): ReactNode {
   const [width, height] = [size.width * ZOOM, size.height * ZOOM];
   const scale = Math.min(width / ROOM_M.width, height / ROOM_M.height);
   return (
-    <View style={styles.shrunk}>
-      <Canvas style={{ width, height }}>
-        <Horizon size={{ width, height }} scenery={scenery} />
-        <Group transform={[{ translateX: width / 2 }, { translateY: height / 2 }, { scale }]}>
-          <Vertices vertices={propeller} mode="triangleFan" color={scenery.propeller} />
-          <Vertices vertices={vertices} textures={shades}>
-            <LinearGradient start={vec(0, 0)} end={vec(stops.length - 1, 0)} colors={stops} />
-          </Vertices>
-        </Group>
-      </Canvas>
-    </View>
+    <>
+      <Horizon size={size} scenery={scenery} />
+      <View style={styles.shrunk}>
+        <Canvas style={{ width, height }}>
+          <Group transform={[{ translateX: width / 2 }, { translateY: height / 2 }, { scale }]}>
+            <Vertices vertices={propeller} mode="triangleFan" color={scenery.propeller} />
+            <Vertices vertices={vertices} textures={shades}>
+              <LinearGradient start={vec(0, 0)} end={vec(stops.length - 1, 0)} colors={stops} />
+            </Vertices>
+          </Group>
+        </Canvas>
+      </View>
+    </>
   );
 }
 

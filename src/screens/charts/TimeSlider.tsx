@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { fractionOf, type Span } from '../../journey/span';
@@ -7,7 +7,6 @@ import { Text } from '../design/Text';
 import { usePalette } from '../design/theme';
 import { SPACE, TABULAR, TARGET } from '../design/tokens';
 import { useSize } from '../design/use-size';
-import { useScreens } from '../navigation/routes';
 import { GUTTER_DP } from './Chart';
 
 const STEPS_S = [1, 5, 10, 30, 60, 300];
@@ -47,14 +46,11 @@ export function TimeSlider({
   children,
 }: Props): ReactNode {
   const { accent, rule, ink } = usePalette();
-  const screens = useScreens();
   const [size, onLayout] = useSize();
   const percent = 100 * fractionOf(span, t ?? span.from);
   const step = (steps: number): void =>
     onChange(t === null ? span.from : timeAt(span, fractionOf(span, t + steps * stepMsOf(span))));
 
-  // From iOS 26 a slide to the right anywhere on a screen would go back.
-  useEffect(() => screens.setOptions({ fullScreenGestureEnabled: false }), [screens]);
   const gesture = useMemo(() => {
     const follow = ({ x }: { x: number }): void =>
       onChange(timeAt(span, fractionOf({ from: 0, to: size?.width ?? 0 }, x - SPACE.m)));
@@ -91,7 +87,8 @@ export function TimeSlider({
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             accessible
-            role="slider"
+            // On iOS, role="slider" would not be adjustable.
+            accessibilityRole="adjustable"
             aria-label={label}
             aria-valuemin={0}
             aria-valuemax={100}
