@@ -40,7 +40,7 @@ test('GPX has a point’s details in the order of its schemas, and the mode', as
   expect(contentsOf(gpx, 'trkpt')).toEqual([
     '<ele>-3.5</ele><time>2027-01-08T09:00:00.000Z</time><sat>9</sat><extensions><gpxtpx:TrackPointExtension>' +
       '<gpxtpx:hr>71</gpxtpx:hr><gpxtpx:speed>12.05</gpxtpx:speed><gpxtpx:course>90</gpxtpx:course>' +
-      '</gpxtpx:TrackPointExtension></extensions>',
+      '</gpxtpx:TrackPointExtension><trip:accuracy>5</trip:accuracy></extensions>',
   ]);
 });
 

@@ -109,6 +109,12 @@ test('GPX keeps the distance across a lost signal, and adds none across a pause'
   expect(journey.distanceM).toBeCloseTo(4000, 0);
 });
 
+test('GPX keeps poor fixes out of the distance', async () => {
+  const each = (second: number) => ({ accuracyM: second > 100 ? 80 : 5 });
+  const { text } = await exported(writeGpx, { points: leg({ seconds: 200, speedMs: 10, each }) });
+  expect((await imported(text))[0].journey.distanceM).toBeCloseTo(1000, 0);
+});
+
 test('our KML has no times', async () => {
   const { phone, text } = await exported(writeKml);
   expect((await phone.take(text)).problem).toBe('no-times');

@@ -9,24 +9,27 @@ import { nameElement, XML_DECLARATION } from './xml';
 
 const GPX = 'http://www.topografix.com/GPX/1/1';
 const GARMIN = 'http://www.garmin.com/xmlschemas/TrackPointExtension/v2';
+const OURS = 'urn:trip-recording:gpx';
 /** Ends a segment that a lost signal cut off. Without it, import would take the gap for a pause. */
-const GAP_FOLLOWS =
-  '<extensions><trip:gapFollows xmlns:trip="urn:trip-recording:gpx"/></extensions>';
+const GAP_FOLLOWS = '<extensions><trip:gapFollows/></extensions>';
 
 /** The schema has no longitude 180, only -180. */
 function positionAttributes({ lat, lon }: Position): string {
   return `lat="${degrees(lat)}" lon="${degrees(lon === 180 ? -180 : lon)}"`;
 }
 
-function extensions({ speedMs, headingDeg }: TrackPoint, heartRate: number | null): string {
-  const content =
+function extensions(
+  { speedMs, headingDeg, accuracyM }: TrackPoint,
+  heartRate: number | null,
+): string {
+  const garmin =
     (heartRate === null ? '' : `<gpxtpx:hr>${heartRate}</gpxtpx:hr>`) +
     (speedMs === null ? '' : `<gpxtpx:speed>${decimal(speedMs)}</gpxtpx:speed>`) +
     (headingDeg === null ? '' : `<gpxtpx:course>${decimal(headingDeg)}</gpxtpx:course>`);
-  return (
-    content &&
-    `<extensions><gpxtpx:TrackPointExtension>${content}</gpxtpx:TrackPointExtension></extensions>`
-  );
+  const content =
+    (garmin && `<gpxtpx:TrackPointExtension>${garmin}</gpxtpx:TrackPointExtension>`) +
+    (accuracyM === null ? '' : `<trip:accuracy>${decimal(accuracyM)}</trip:accuracy>`);
+  return content && `<extensions>${content}</extensions>`;
 }
 
 function trackPoint(point: TrackPoint, time: string, heartRate: number | null): string {
@@ -57,7 +60,7 @@ export async function* writeGpx({ journey, markers, pages }: Track): AsyncGenera
   }
 
   yield `${XML_DECLARATION}
-<gpx version="1.1" creator="Trip Recording" xmlns="${GPX}" xmlns:gpxtpx="${GARMIN}">
+<gpx version="1.1" creator="Trip Recording" xmlns="${GPX}" xmlns:gpxtpx="${GARMIN}" xmlns:trip="${OURS}">
 <metadata>${name}<time>${isoTime(journey.startedAt)}</time></metadata>\n`;
   for (const marker of markers) {
     yield `<wpt ${positionAttributes(marker)}><time>${isoTime(marker.t)}</time>${nameElement(marker.name)}</wpt>\n`;
