@@ -2,13 +2,11 @@ import type { Settings } from '../journey/settings';
 import type { Clock } from '../time/clock';
 import type { Cancel } from '../time/feed';
 import type { Live } from '../time/live';
+import type { Report } from '../time/report';
 import { createConsentGate } from './consent-gate';
 import { createFeedbackLog } from './feedback-log';
 import type { AppEvent, Monitor } from './monitor';
 import { scrub } from './scrub';
-
-/** Takes note of a failure that the app has survived. It never throws. */
-export type Report = (error: unknown) => void;
 
 type Consents = Pick<Settings, 'safetyAccepted' | 'monitoring'>;
 

@@ -1,3 +1,4 @@
+import type { Report } from '../time/report';
 import { failingAs, writing } from './export-failure';
 import type { Files } from './files';
 
@@ -45,7 +46,7 @@ export interface Staging {
 interface Surroundings {
   files: Files;
   newId: () => string;
-  report: (error: unknown) => void;
+  report: Report;
 }
 
 async function writeText(files: Files, path: string, compose: Compose): Promise<string> {

@@ -1,4 +1,5 @@
 import type { PlaceNamer } from '../journey/place-namer';
+import type { Report } from '../time/report';
 import type { Database } from './sql/database';
 import type { InTurn } from './turns';
 
@@ -11,5 +12,5 @@ export interface Store {
   /** Tells the screens that journeys, markers or export files have changed. */
   changed: () => void;
   /** For a failure that the user need not hear of, as nothing is lost by it. */
-  report: (error: unknown) => void;
+  report: Report;
 }

@@ -1,6 +1,6 @@
 import type * as ExpoNotifications from 'expo-notifications';
-import type { Report } from '../diagnostics/diagnostics';
 import type { BackgroundWarning } from '../recording/handset';
+import type { Report } from '../time/report';
 import { createInOrder } from './in-order';
 import type { PhoneOs } from './phone-os';
 

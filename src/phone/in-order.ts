@@ -1,5 +1,5 @@
-import type { Report } from '../diagnostics/diagnostics';
 import { createQueue } from '../time/queue';
+import type { Report } from '../time/report';
 
 /** Runs work after all that came before, and tells whether it succeeded. It never rejects. */
 type InOrder = (work: () => Promise<unknown>) => Promise<boolean>;

@@ -1,8 +1,8 @@
 import type { LocationObject, LocationSubscription } from 'expo-location';
-import type { Report } from '../diagnostics/diagnostics';
 import type { Mode } from '../journey/journey';
 import type { Fix } from '../journey/point';
 import type { GpsWatch, LocationAccess, PhoneGps } from '../sensors/gps/phone-gps';
+import type { Report } from '../time/report';
 import { createEchoFilter } from './location-echoes';
 import {
   alreadyAtSeaLevel,

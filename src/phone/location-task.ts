@@ -1,7 +1,7 @@
 import type * as ExpoLocation from 'expo-location';
 import type * as ExpoTaskManager from 'expo-task-manager';
-import type { Report } from '../diagnostics/diagnostics';
 import type { Mode } from '../journey/journey';
+import type { Report } from '../time/report';
 import { createInOrder } from './in-order';
 
 const TASK = 'record-journey';

@@ -1,6 +1,7 @@
 import { wrapDegrees, type Position } from '../journey/geodesy';
 import { townOf } from '../journey/name';
 import type { PlaceNamer } from '../journey/place-namer';
+import type { Report } from '../time/report';
 import { landmarksIn, type Bounds } from './landmarks';
 import { nearestWithin } from './nearest';
 import { nameAt, readPlaceTable, type PlaceTable } from './place-table';
@@ -18,10 +19,7 @@ export interface Gazetteer extends PlaceNamer {
 export const NAMING_RADIUS_M = 25_000;
 
 /** Loads on first use. While loading fails it knows no place, and tries again at each use. */
-export function createGazetteer(
-  load: () => Promise<Uint8Array>,
-  report: (error: unknown) => void,
-): Gazetteer {
+export function createGazetteer(load: () => Promise<Uint8Array>, report: Report): Gazetteer {
   let loading: Promise<PlaceTable> | null = null;
 
   async function open(): Promise<PlaceTable | null> {

@@ -7,6 +7,7 @@ import type { Receiver } from '../sensors/gps/receiver';
 import type { Clock } from '../time/clock';
 import type { Feed, WritableFeed } from '../time/feed';
 import type { WritableLive } from '../time/live';
+import type { Report } from '../time/report';
 import type { Alerts } from './alerts';
 import type { Handset } from './handset';
 import type { LiveFigures } from './live-figures';
@@ -22,7 +23,7 @@ export interface Equipment {
   newId: () => string;
   onStarted: () => void;
   onStopped: (journey: Journey) => void;
-  report: (error: unknown) => void;
+  report: Report;
 }
 
 /** Where a recording shows itself. */

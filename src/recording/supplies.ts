@@ -1,6 +1,7 @@
 import type { Clock } from '../time/clock';
 import type { Cancel } from '../time/feed';
 import { createLive, patchLive, type Live } from '../time/live';
+import type { Report } from '../time/report';
 import type { Handset } from './handset';
 
 const LOW_DISK_BYTES = 50_000_000;
@@ -17,7 +18,7 @@ interface Gauges {
   clock: Clock;
   battery: Handset['battery'];
   freeBytes: () => Promise<number | null>;
-  report: (error: unknown) => void;
+  report: Report;
 }
 
 /** The gauges are read only while somebody looks. */

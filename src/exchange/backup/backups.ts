@@ -1,6 +1,7 @@
 import type { Logbook } from '../../logbook/logbook';
 import type { Clock } from '../../time/clock';
 import { unwatched, type Progress } from '../../time/progress';
+import type { Report } from '../../time/report';
 import { ExportFailure, failedAs } from '../export-failure';
 import { today } from '../file-name';
 import type { PickedFile } from '../files';
@@ -26,7 +27,7 @@ interface Surroundings {
   logbook: Logbook;
   clock: Pick<Clock, 'now' | 'utcOffsetMin'>;
   staging: Staging;
-  report: (error: unknown) => void;
+  report: Report;
 }
 
 function failAsBackup(error: unknown): never {

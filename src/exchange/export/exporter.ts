@@ -3,6 +3,7 @@ import type { Journey } from '../../journey/journey';
 import type { Logbook } from '../../logbook/logbook';
 import type { Clock } from '../../time/clock';
 import { stepOf, unwatched, type Progress } from '../../time/progress';
+import type { Report } from '../../time/report';
 import { ExportFailure, failedAs, writing } from '../export-failure';
 import { asciiFileStem, createUniqueNames, fileStem, today } from '../file-name';
 import type { Files } from '../files';
@@ -39,7 +40,7 @@ interface Surroundings {
   clock: Pick<Clock, 'now' | 'utcOffsetMin'>;
   newId: () => string;
   onExported: (format: ExportFormat) => void;
-  report: (error: unknown) => void;
+  report: Report;
 }
 
 export function createExporter(surroundings: Surroundings): Exporter {

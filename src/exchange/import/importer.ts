@@ -1,4 +1,5 @@
 import { stepOf, unwatched, type Progress } from '../../time/progress';
+import type { Report } from '../../time/report';
 import { readBackup } from '../backup/read-backup';
 import type { PickedFile } from '../files';
 import { createCsvParser } from './csv';
@@ -32,7 +33,7 @@ export interface Importer {
 }
 
 interface Surroundings extends Destination {
-  report: (error: unknown) => void;
+  report: Report;
 }
 
 export function createImporter({ report, ...destination }: Surroundings): Importer {

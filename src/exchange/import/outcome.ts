@@ -1,5 +1,6 @@
 import type { Journey } from '../../journey/journey';
 import { Cancelled, stepOf, type Progress } from '../../time/progress';
+import type { Report } from '../../time/report';
 import type { PickedFile } from '../files';
 import { FileProblem, type Problem } from './problem';
 
@@ -26,7 +27,7 @@ export async function takeEach(
   files: PickedFile[],
   take: TakeFile,
   progress: Progress,
-  report: (error: unknown) => void,
+  report: Report,
 ): Promise<FileOutcome[]> {
   const outcomes: FileOutcome[] = [];
   try {

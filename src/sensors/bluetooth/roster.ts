@@ -2,6 +2,7 @@ import type { Device, DeviceKind } from '../../journey/device';
 import type { Measurement } from '../../journey/reading';
 import type { Clock } from '../../time/clock';
 import type { Live } from '../../time/live';
+import type { Report } from '../../time/report';
 import type { ReceiverFix } from '../gps/receiver';
 import { describeAccessory, type Accessory } from './accessory';
 import { createLink, UNLINKED, type Link } from './link';
@@ -21,7 +22,7 @@ export interface Surroundings {
   saved: DeviceStore;
   /** Once for each Connect that fails, and once for each spell that a saved device is away. */
   onConnectFailed: (kind: DeviceKind | 'unknown') => void;
-  report: (error: unknown) => void;
+  report: Report;
 }
 
 interface RosterListener {

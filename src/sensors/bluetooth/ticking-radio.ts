@@ -1,11 +1,12 @@
 import type { Clock } from '../../time/clock';
+import type { Report } from '../../time/report';
 import type { Characteristic, Radio } from './radio';
 
 /**
  * The same radio, but each of its events also runs what is due, since timers may be frozen, and a
  * listener's failure is reported instead of being thrown at the system.
  */
-export function tickingRadio(radio: Radio, clock: Clock, report: (error: unknown) => void): Radio {
+export function tickingRadio(radio: Radio, clock: Clock, report: Report): Radio {
   function ticking<T = void>(listener?: (event: T) => void): (event: T) => void {
     return (event) => {
       try {
