@@ -28,6 +28,7 @@ test('Live fits every screen, with every sensor and a banner', async ({ app }) =
   for (const name of ['Facet Rover-3A7C', 'Pulse Strap 41', 'BerryMed']) await connect(app, name);
   await app.tap('Allow inflating');
   await app.control('Battery low').check();
+  await app.openTab('Record');
   await app.start('Motorbike');
   await app.skip(60);
   await expect(app.figure('Blood pressure')).toHaveAccessibleName(/\d+ over \d+ .* s ago/);
